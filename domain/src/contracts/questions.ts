@@ -1,0 +1,1 @@
+export const questionErrors = {} as const;
