@@ -1,0 +1,56 @@
+import type { MigrationInterface, QueryRunner } from 'typeorm';
+
+export class InitialSchema1799280000000 implements MigrationInterface {
+  async up(runner: QueryRunner): Promise<void> {
+    await runner.query(`
+      CREATE TABLE "sessions" (
+        "id" uuid NOT NULL DEFAULT gen_random_uuid(),
+        "user_id" uuid NOT NULL,
+        "token_hash" text NOT NULL,
+        "last_used_at" TIMESTAMP WITH TIME ZONE NOT NULL,
+        CONSTRAINT "UQ_abaa9e068cdd390bc5210f79884" UNIQUE ("token_hash"),
+        CONSTRAINT "PK_3238ef96f18b355b671619111bc" PRIMARY KEY ("id")
+      );
+      CREATE INDEX "sessions_of_user" ON "sessions"  ("user_id");
+      CREATE TABLE "sign_in_codes" (
+        "recipient_hash" text NOT NULL,
+        "code_hash" text NOT NULL,
+        "tries_left" smallint NOT NULL,
+        "expires_at" TIMESTAMP WITH TIME ZONE NOT NULL,
+        CONSTRAINT "PK_dbaa09d74fe20e7857a641c3bfa" PRIMARY KEY ("recipient_hash")
+      );
+      CREATE TABLE "users" (
+        "id" uuid NOT NULL DEFAULT gen_random_uuid(),
+        "email" text,
+        "phone" text,
+        "role" text NOT NULL DEFAULT 'owner',
+        "shop_id" uuid,
+        "display_name" text NOT NULL DEFAULT '',
+        "locale" text NOT NULL DEFAULT 'ko',
+        "district" text,
+        "created_at" TIMESTAMP WITH TIME ZONE NOT NULL,
+        CONSTRAINT "UQ_97672ac88f789774dd47f7c8be3" UNIQUE ("email"),
+        CONSTRAINT "UQ_a000cca60bcf04454e727699490" UNIQUE ("phone"),
+        CONSTRAINT "users_can_sign_in" CHECK (email IS NOT NULL OR phone IS NOT NULL),
+        CONSTRAINT "PK_a3ffb1c0c8416b9fc6f907b7433" PRIMARY KEY ("id")
+      );
+      CREATE INDEX "users_of_shop" ON "users"  ("shop_id") WHERE shop_id IS NOT NULL;
+      CREATE INDEX "users_staff" ON "users"  ("role") WHERE role <> 'owner';
+      CREATE TABLE "rate_limits" (
+        "key" character varying(255) NOT NULL,
+        "points" integer NOT NULL DEFAULT '0',
+        "expire" bigint,
+        CONSTRAINT "PK_8cb6aa4831e3e775ccf370521db" PRIMARY KEY ("key")
+      );
+      ALTER TABLE "sessions" ADD CONSTRAINT "FK_085d540d9f418cfbdc7bd55bb19"
+        FOREIGN KEY ("user_id") REFERENCES "users"("id") ON DELETE CASCADE ON UPDATE NO ACTION;
+    `);
+  }
+
+  async down(runner: QueryRunner): Promise<void> {
+    await runner.query(`
+      DROP TABLE
+        "rate_limits", "sessions", "sign_in_codes", "users";
+    `);
+  }
+}
