@@ -1,4 +1,13 @@
 import { Module } from '@nestjs/common';
+import { AuthModule } from '../auth/auth.module.ts';
+import { PhotoFiles } from './photo-files.ts';
+import { PhotosController } from './photos.controller.ts';
+import { PhotosService } from './photos.service.ts';
 
-@Module({})
+@Module({
+  imports: [AuthModule],
+  controllers: [PhotosController],
+  providers: [PhotoFiles, PhotosService],
+  exports: [PhotosService],
+})
 export class PhotosModule {}
