@@ -42,15 +42,30 @@ export class InitialSchema1799280000000 implements MigrationInterface {
         "expire" bigint,
         CONSTRAINT "PK_8cb6aa4831e3e775ccf370521db" PRIMARY KEY ("key")
       );
+      CREATE TABLE "photos" (
+        "id" uuid NOT NULL,
+        "sender_id" uuid,
+        "holder_kind" text,
+        "holder_id" uuid,
+        "vehicle_id" uuid,
+        "remove_at" TIMESTAMP WITH TIME ZONE,
+        CONSTRAINT "PK_5220c45b8e32d49d767b9b3d725" PRIMARY KEY ("id")
+      );
+      CREATE INDEX "photos_of_sender" ON "photos"  ("sender_id");
+      CREATE INDEX "photos_of_holder" ON "photos"  ("holder_id");
+      CREATE INDEX "photos_of_vehicle" ON "photos"  ("vehicle_id");
+      CREATE INDEX "photos_to_sweep" ON "photos"  ("remove_at") WHERE remove_at IS NOT NULL;
       ALTER TABLE "sessions" ADD CONSTRAINT "FK_085d540d9f418cfbdc7bd55bb19"
         FOREIGN KEY ("user_id") REFERENCES "users"("id") ON DELETE CASCADE ON UPDATE NO ACTION;
+      ALTER TABLE "photos" ADD CONSTRAINT "FK_4eb35042dcef62612b21463fb7a"
+        FOREIGN KEY ("sender_id") REFERENCES "users"("id") ON DELETE SET NULL ON UPDATE NO ACTION;
     `);
   }
 
   async down(runner: QueryRunner): Promise<void> {
     await runner.query(`
       DROP TABLE
-        "rate_limits", "sessions", "sign_in_codes", "users";
+        "photos", "rate_limits", "sessions", "sign_in_codes", "users";
     `);
   }
 }
