@@ -10,16 +10,19 @@ export const UploadedImage = createParamDecorator((_: unknown, context: Executio
 );
 
 async function imageIn(request: FastifyRequest): Promise<Buffer> {
-  try {
-    const part = await request.file();
-    if (part?.fieldname === 'image') return await part.toBuffer();
-    part?.file.resume();
-  } catch (error) {
-    if (error instanceof request.server.multipartErrors.RequestFileTooLargeError) {
-      throw new ApiError('photo_too_large', `A photo is at most ${LIMITS.photoBytes / 1024 / 1024} MB`);
-    }
+  const part = await request.file({ throwFileSizeLimit: false }).catch(refuseForm);
+  const bytes = await part?.toBuffer().catch(refuseForm);
+  if (!bytes || part?.fieldname !== 'image') refuseForm();
+  // The plugin's own check misses a file that is only just over the limit.
+  if (part.file.truncated) {
+    throw new ApiError('photo_too_large', `A photo is at most ${LIMITS.photoBytes / 1024 / 1024} MB`);
   }
+  return bytes;
+}
+
+function refuseForm(cause?: unknown): never {
   throw new ApiError('invalid_request', 'Send one file as multipart/form-data, in a field named "image"', {
     fields: { image: 'Required' },
+    cause,
   });
 }

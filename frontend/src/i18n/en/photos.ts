@@ -1,0 +1,32 @@
+export const photos = {
+  add: 'Add a photo',
+  addCounted: 'Add a photo, {{added}} of {{most}} added',
+  take: 'Take a photo',
+  choose: 'Choose from library',
+  photo: 'Photo',
+  open: 'Open photo {{number}}',
+  remove: 'Remove photo {{number}}',
+  retry: "Photo {{number}} wasn't sent. Retry",
+  sending: 'Sending photo {{number}}',
+  tooMany: 'Only the first {{most}} could be added.',
+  notAPicture: "That file couldn't be opened as a photo.",
+  unavailable: "Couldn't load the photo",
+  viewer: {
+    previous: 'Previous photo',
+    next: 'Next photo',
+    zoomIn: 'Zoom in',
+    zoomOut: 'Zoom out',
+    turn: 'Rotate',
+  },
+  refused: {
+    title: 'The camera is turned off for Chageun',
+    message: 'Allow it in Settings, or choose a photo that you already have.',
+    openSettings: 'Open Settings',
+  },
+  errors: {
+    photo_unreadable: 'This photo is damaged. Please take it again.',
+    photo_unavailable: 'A photo has expired. Remove it and add it again.',
+    photo_too_large: 'A photo can be up to 15 MB and 50 megapixels.',
+    photo_unsupported: 'Please use a JPEG, PNG or WebP photo.',
+  },
+};
