@@ -3,7 +3,6 @@ import { authErrors } from './auth.ts';
 import { photoErrors } from './photos.ts';
 import { vehicleErrors } from './vehicles.ts';
 import { logErrors } from './log.ts';
-import { receiptErrors } from './receipts.ts';
 import { questionErrors } from './questions.ts';
 import { quoteErrors } from './quotes.ts';
 import { lookupReportErrors } from './lookup-reports.ts';
@@ -24,7 +23,6 @@ export const ERROR_STATUS = {
   ...photoErrors,
   ...vehicleErrors,
   ...logErrors,
-  ...receiptErrors,
   ...questionErrors,
   ...quoteErrors,
   ...lookupReportErrors,

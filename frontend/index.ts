@@ -1,0 +1,4 @@
+import { mount } from './src/mount';
+import { realDevice } from './src/device/realDevice';
+
+mount(realDevice);

@@ -1,0 +1,96 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { TOUCH_TARGET } from '../../theme/sizes';
+import { usePalette } from '../../theme/usePalette';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export interface Stat {
+  label: string;
+  value: string;
+  /** For words that stand in for a missing figure. */
+  muted?: boolean;
+  onPress?: () => void;
+}
+
+/** Figures side by side, divided by hairlines. */
+export function StatRow({ stats }: { stats: readonly Stat[] }): ReactElement {
+  const palette = usePalette();
+  return (
+    <View className="flex-row">
+      {stats.map(({ label, value, muted, onPress }, index) => {
+        const Cell = onPress ? Touchable : View;
+        return (
+          <Cell
+            key={label}
+            {...(onPress && { onPress })}
+            style={{
+              flex: 1,
+              gap: 2,
+              minHeight: TOUCH_TARGET,
+              paddingHorizontal: 2,
+              borderLeftWidth: index > 0 ? 1 : 0,
+              borderColor: palette.hairline,
+            }}
+          >
+            <Text variant="caption" colour="muted" align="center">
+              {label}
+            </Text>
+            <Text
+              variant={muted ? 'small' : value.length > 9 ? 'strong' : 'subtitle'}
+              colour={muted ? 'muted' : 'text'}
+              align="center"
+              style={{ lineHeight: 24 }}
+            >
+              {value}
+            </Text>
+          </Cell>
+        );
+      })}
+    </View>
+  );
+}
+
+/** A label on the left and its value on the right. */
+export function DetailRow({
+  label,
+  value,
+  strong,
+}: {
+  label: string;
+  value: ReactNode;
+  strong?: boolean;
+}): ReactElement {
+  return (
+    <View className="flex-row items-center justify-between gap-4">
+      <Text colour="muted" style={{ fontSize: 14, maxWidth: '60%' }}>
+        {label}
+      </Text>
+      {typeof value === 'object' ? (
+        value
+      ) : (
+        <Text fill align="right" variant={strong ? 'strong' : 'body'}>
+          {value}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+/** Hidden from screen readers: the figures that it draws stand beside it as text. */
+export function Meter({ fraction, tint }: { fraction: number; tint?: string }): ReactElement {
+  const palette = usePalette();
+  const percent = Math.min(1, Math.max(0, fraction)) * 100;
+  return (
+    <View aria-hidden className="h-2 overflow-hidden rounded-full" style={{ backgroundColor: palette.disc }}>
+      <View
+        className="h-2 rounded-full"
+        style={{
+          width: `${percent}%`,
+          minWidth: percent > 0 ? 8 : 0,
+          backgroundColor: tint ?? palette.primary,
+        }}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,40 @@
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { Modal, Portal } from 'react-native-paper';
+
+export interface OverlayProps {
+  label: string;
+  onClose: () => void;
+  place: 'center' | 'flex-end';
+  children: ReactNode;
+}
+
+// Paper's modal is drawn inside the app's own window. iOS refuses to open the camera or
+// the share sheet while a native modal is still closing.
+export function Overlay({ onClose, place, children }: OverlayProps): ReactElement {
+  const { t } = useTranslation();
+  useEffect(() => Keyboard.dismiss(), []);
+  return (
+    <Portal>
+      <Modal
+        visible
+        onDismiss={onClose}
+        overlayAccessibilityLabel={t('common.close')}
+        style={[styles.modal, { justifyContent: place }]}
+        contentContainerStyle={styles.content}
+      >
+        <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.avoider}>
+          {children}
+        </KeyboardAvoidingView>
+      </Modal>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  modal: { marginBottom: 0 },
+  content: { flexShrink: 1, shadowColor: 'transparent' },
+  avoider: { flexShrink: 1 },
+});

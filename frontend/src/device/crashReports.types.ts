@@ -1,0 +1,4 @@
+export interface CrashReports {
+  start(): void;
+  send(error: unknown): void;
+}
