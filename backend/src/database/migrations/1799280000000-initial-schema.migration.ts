@@ -36,6 +36,30 @@ export class InitialSchema1799280000000 implements MigrationInterface {
       );
       CREATE INDEX "users_of_shop" ON "users"  ("shop_id") WHERE shop_id IS NOT NULL;
       CREATE INDEX "users_staff" ON "users"  ("role") WHERE role <> 'owner';
+      CREATE TABLE "models" (
+        "key" text NOT NULL,
+        "maker" text NOT NULL,
+        "name" text NOT NULL,
+        "maker_en" text,
+        "name_en" text,
+        "aliases" text array NOT NULL DEFAULT '{}',
+        "body_type" text NOT NULL DEFAULT 'sedan',
+        CONSTRAINT "PK_7ee3cc2e1c50793891442062c37" PRIMARY KEY ("key")
+      );
+      CREATE TABLE "spec_records" (
+        "maker" text NOT NULL,
+        "model" text NOT NULL,
+        "model_key" text,
+        "trim" text,
+        "year" smallint NOT NULL,
+        "fuel_type" text NOT NULL,
+        "displacement_cc" integer,
+        "battery_kwh" double precision,
+        "transmission" text,
+        "seats" smallint,
+        "plate" text COLLATE "C" NOT NULL,
+        CONSTRAINT "PK_77f78d145d182c4b5050e0ff321" PRIMARY KEY ("plate")
+      );
       CREATE TABLE "rate_limits" (
         "key" character varying(255) NOT NULL,
         "points" integer NOT NULL DEFAULT '0',
@@ -55,17 +79,43 @@ export class InitialSchema1799280000000 implements MigrationInterface {
       CREATE INDEX "photos_of_holder" ON "photos"  ("holder_id");
       CREATE INDEX "photos_of_vehicle" ON "photos"  ("vehicle_id");
       CREATE INDEX "photos_to_sweep" ON "photos"  ("remove_at") WHERE remove_at IS NOT NULL;
+      CREATE TABLE "vehicles" (
+        "maker" text NOT NULL,
+        "model" text NOT NULL,
+        "model_key" text,
+        "trim" text,
+        "year" smallint NOT NULL,
+        "fuel_type" text NOT NULL,
+        "displacement_cc" integer,
+        "battery_kwh" double precision,
+        "transmission" text,
+        "seats" smallint,
+        "id" uuid NOT NULL DEFAULT gen_random_uuid(),
+        "owner_id" uuid NOT NULL,
+        "plate" text NOT NULL,
+        "spec_source" text NOT NULL,
+        "start_odometer_km" integer NOT NULL,
+        "start_odometer_date" date NOT NULL,
+        "status" text NOT NULL DEFAULT 'active',
+        "created_at" TIMESTAMP WITH TIME ZONE NOT NULL,
+        CONSTRAINT "PK_18d8646b59304dce4af3a9e35b6" PRIMARY KEY ("id")
+      );
+      CREATE INDEX "vehicles_of_owner" ON "vehicles"  ("owner_id");
+      CREATE UNIQUE INDEX "vehicles_one_active_plate" ON "vehicles"  ("owner_id", "plate") WHERE status = 'active';
       ALTER TABLE "sessions" ADD CONSTRAINT "FK_085d540d9f418cfbdc7bd55bb19"
         FOREIGN KEY ("user_id") REFERENCES "users"("id") ON DELETE CASCADE ON UPDATE NO ACTION;
       ALTER TABLE "photos" ADD CONSTRAINT "FK_4eb35042dcef62612b21463fb7a"
         FOREIGN KEY ("sender_id") REFERENCES "users"("id") ON DELETE SET NULL ON UPDATE NO ACTION;
+      ALTER TABLE "vehicles" ADD CONSTRAINT "FK_490a6fd6eb12a0a64e87b534dd9"
+        FOREIGN KEY ("owner_id") REFERENCES "users"("id") ON DELETE CASCADE ON UPDATE NO ACTION;
     `);
   }
 
   async down(runner: QueryRunner): Promise<void> {
     await runner.query(`
       DROP TABLE
-        "photos", "rate_limits", "sessions", "sign_in_codes", "users";
+        "models", "photos", "rate_limits", "sessions", "sign_in_codes", "spec_records",
+        "users", "vehicles";
     `);
   }
 }
