@@ -61,24 +61,21 @@ export function findOdometerConflict(
   return null;
 }
 
-/**
- * Drops the readings that a later, lower one corrected: 41,000, 420,000, 42,000 is 1,000 km driven.
- * A fall below every earlier reading is a new odometer instead, and what came before it stays.
- */
-export function withoutCorrected<Point extends { km: number }>(timeline: readonly Point[]): Point[] {
+/** Drops a reading that is out of line while its neighbours agree: 41,000, 420,000, 42,000 is 1,000 km driven. */
+export function withoutSlips<Point extends { km: number }>(timeline: readonly Point[]): Point[] {
   const kept: Point[] = [];
-  let lowest = Infinity;
-  for (const reading of timeline) {
-    if (reading.km < lowest) lowest = reading.km;
-    else while ((kept.at(-1)?.km ?? 0) > reading.km) kept.pop();
-    kept.push(reading);
-  }
+  timeline.forEach((reading, index) => {
+    const [before, after] = [kept.at(-1), timeline[index + 1]];
+    const slipped =
+      before && after && before.km <= after.km && (reading.km < before.km || reading.km > after.km);
+    if (!slipped) kept.push(reading);
+  });
   return kept;
 }
 
 /**
  * Kilometres up to each reading of the span from the reading before it, or null with no such pair.
- * Takes a timeline that has been through `withoutCorrected`.
+ * Takes a timeline that has been through `withoutSlips`.
  */
 export function distanceDriven(timeline: readonly Reading[], { start, end }: DateSpan): number | null {
   const readings = timeline.slice(Math.max(0, countBefore(timeline, start) - 1), countUpTo(timeline, end));
