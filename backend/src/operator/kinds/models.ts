@@ -1,0 +1,49 @@
+import type { BodyType } from '@chageun/domain/contracts/common';
+import type { EntityManager } from 'typeorm';
+import { CatalogueService } from '../../catalogue/catalogue.service.ts';
+import { choice, listOf, optional, text } from '../cells.ts';
+import { importKind } from '../import-kind.ts';
+
+const bodyType = choice<BodyType>({
+  sedan: ['saloon', '세단'],
+  hatchback: ['해치백'],
+  suv: [],
+  van: ['minivan', 'mpv', '밴', '미니밴', '승합'],
+});
+
+/** Cars saved before their model was listed get their guide and value once it is. */
+async function linkUnlistedCars(manager: EntityManager): Promise<void> {
+  const models = await new CatalogueService(manager.dataSource).matcher(manager);
+  const unlisted = await manager.query<{ id: string; maker: string; model: string }[]>(
+    'SELECT id, maker, model FROM vehicles WHERE model_key IS NULL FOR NO KEY UPDATE',
+  );
+  await manager.query(
+    `UPDATE vehicles SET model_key = link.key FROM unnest($1::uuid[], $2::text[]) AS link (id, key)
+     WHERE vehicles.id = link.id AND link.key IS NOT NULL`,
+    [unlisted.map(({ id }) => id), unlisted.map((car) => models.match(car.model, car.maker)?.key ?? null)],
+  );
+}
+
+export const models = importKind({
+  table: 'models',
+  identity: ['key'],
+  cells: {
+    key: text(),
+    maker: text(),
+    name: text(),
+    makerEn: optional(text()),
+    nameEn: optional(text()),
+    aliases: optional(listOf(text())),
+    bodyType: optional(bodyType),
+  },
+  toRecord: (row) => ({
+    key: row.key,
+    maker: row.maker,
+    name: row.name,
+    maker_en: row.makerEn,
+    name_en: row.nameEn,
+    aliases: row.aliases ?? [],
+    body_type: row.bodyType ?? 'sedan',
+  }),
+  afterwards: linkUnlistedCars,
+});

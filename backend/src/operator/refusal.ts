@@ -1,0 +1,2 @@
+/** Something that the operator can put right. It is printed as it is, with no stack. */
+export class Refusal extends Error {}
