@@ -2,14 +2,7 @@ import { identifierSchema } from '@chageun/domain/contracts/auth';
 import type { Ports } from '../../backend/src/create-server.ts';
 import type { Mail } from '../../backend/src/delivery/mail.ts';
 import type { Sms } from '../../backend/src/delivery/sms.ts';
-
-export interface CapturedMessage {
-  kind: 'mail' | 'sms' | 'push';
-  to: string;
-  text: string;
-  code: string | null;
-  at: string;
-}
+import type { CapturedMessage } from '../panel.types.ts';
 
 /** Stands in for mail, SMS and push, and keeps what would have been sent. */
 export class CapturedDeliveries {

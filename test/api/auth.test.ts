@@ -158,7 +158,11 @@ describe('a session', () => {
     server.clock.advance({ days: 1 });
     expect([await statusOf(used), await statusOf(unused)]).toEqual([200, 401]);
     await server.runJobs();
-    expect(await server.database.query('SELECT user_id FROM sessions')).toEqual([{ user_id: used.id }]);
+    const kept = await server.database.query('SELECT user_id FROM sessions WHERE user_id IN ($1, $2)', [
+      used.id,
+      unused.id,
+    ]);
+    expect(kept).toEqual([{ user_id: used.id }]);
   });
 });
 
