@@ -66,6 +66,54 @@ export class InitialSchema1799280000000 implements MigrationInterface {
         "expire" bigint,
         CONSTRAINT "PK_8cb6aa4831e3e775ccf370521db" PRIMARY KEY ("key")
       );
+      CREATE TABLE "expenses" (
+        "id" uuid NOT NULL,
+        "vehicle_id" uuid NOT NULL,
+        "date" date NOT NULL,
+        "category" text NOT NULL,
+        "amount_krw" integer NOT NULL,
+        "merchant" text,
+        "odometer_km" integer,
+        "quantity" numeric(7,3),
+        "unit" text,
+        "full_tank" boolean NOT NULL,
+        "missed_previous" boolean NOT NULL,
+        "receipt_image_url" text,
+        "ocr_confidence" double precision,
+        "note" text,
+        "service_item_ids" text array NOT NULL,
+        "created_at" TIMESTAMP WITH TIME ZONE NOT NULL,
+        "edited_at" TIMESTAMP WITH TIME ZONE NOT NULL,
+        CONSTRAINT "PK_94c3ceb17e3140abc9282c20610" PRIMARY KEY ("id")
+      );
+      CREATE INDEX "expenses_by_receipt" ON "expenses"  ("receipt_image_url") WHERE receipt_image_url IS NOT NULL;
+      CREATE INDEX "expenses_of_vehicle" ON "expenses"  ("vehicle_id", "date", "created_at", "id");
+      CREATE TABLE "log_versions" (
+        "id" uuid NOT NULL,
+        "owner_id" uuid NOT NULL,
+        "kind" text NOT NULL,
+        "vehicle_ids" uuid array NOT NULL,
+        "revision" bigint NOT NULL,
+        "edited_at" TIMESTAMP WITH TIME ZONE NOT NULL,
+        "capped_edits" jsonb NOT NULL,
+        CONSTRAINT "PK_d59f4b6717323522641dacead4a" PRIMARY KEY ("id")
+      );
+      CREATE INDEX "log_versions_of_owner" ON "log_versions"  ("owner_id", "kind", "revision");
+      CREATE TABLE "log_counters" (
+        "owner_id" uuid NOT NULL,
+        "revision" bigint NOT NULL,
+        CONSTRAINT "PK_c75819fc496595097f156c90d04" PRIMARY KEY ("owner_id")
+      );
+      CREATE TABLE "odometer_entries" (
+        "id" uuid NOT NULL,
+        "vehicle_id" uuid NOT NULL,
+        "date" date NOT NULL,
+        "km" integer NOT NULL,
+        "created_at" TIMESTAMP WITH TIME ZONE NOT NULL,
+        "edited_at" TIMESTAMP WITH TIME ZONE NOT NULL,
+        CONSTRAINT "PK_c5c1d26d2e1b7bdf4383d96573a" PRIMARY KEY ("id")
+      );
+      CREATE INDEX "odometer_entries_of_vehicle" ON "odometer_entries"  ("vehicle_id", "date", "created_at", "id");
       CREATE TABLE "photos" (
         "id" uuid NOT NULL,
         "sender_id" uuid,
@@ -104,6 +152,14 @@ export class InitialSchema1799280000000 implements MigrationInterface {
       CREATE UNIQUE INDEX "vehicles_one_active_plate" ON "vehicles"  ("owner_id", "plate") WHERE status = 'active';
       ALTER TABLE "sessions" ADD CONSTRAINT "FK_085d540d9f418cfbdc7bd55bb19"
         FOREIGN KEY ("user_id") REFERENCES "users"("id") ON DELETE CASCADE ON UPDATE NO ACTION;
+      ALTER TABLE "expenses" ADD CONSTRAINT "FK_5fc8d9c2e4f6105eb9ccbae8f38"
+        FOREIGN KEY ("vehicle_id") REFERENCES "vehicles"("id") ON DELETE CASCADE ON UPDATE NO ACTION;
+      ALTER TABLE "log_versions" ADD CONSTRAINT "FK_037487668b73d7633f3191aa40e"
+        FOREIGN KEY ("owner_id") REFERENCES "users"("id") ON DELETE CASCADE ON UPDATE NO ACTION;
+      ALTER TABLE "log_counters" ADD CONSTRAINT "FK_c75819fc496595097f156c90d04"
+        FOREIGN KEY ("owner_id") REFERENCES "users"("id") ON DELETE CASCADE ON UPDATE NO ACTION;
+      ALTER TABLE "odometer_entries" ADD CONSTRAINT "FK_4069e69b1c593dbd5c66f6aa2d9"
+        FOREIGN KEY ("vehicle_id") REFERENCES "vehicles"("id") ON DELETE CASCADE ON UPDATE NO ACTION;
       ALTER TABLE "photos" ADD CONSTRAINT "FK_4eb35042dcef62612b21463fb7a"
         FOREIGN KEY ("sender_id") REFERENCES "users"("id") ON DELETE SET NULL ON UPDATE NO ACTION;
       ALTER TABLE "vehicles" ADD CONSTRAINT "FK_490a6fd6eb12a0a64e87b534dd9"
@@ -114,8 +170,9 @@ export class InitialSchema1799280000000 implements MigrationInterface {
   async down(runner: QueryRunner): Promise<void> {
     await runner.query(`
       DROP TABLE
-        "models", "photos", "rate_limits", "sessions", "sign_in_codes", "spec_records",
-        "users", "vehicles";
+        "expenses", "log_counters", "log_versions", "models", "odometer_entries",
+        "photos", "rate_limits", "sessions", "sign_in_codes", "spec_records", "users",
+        "vehicles";
     `);
   }
 }
