@@ -12,12 +12,13 @@ const LABOUR_INCLUDED = /(공임|기술료|장착|부가세|vat)\S*\s*(포함|�
 const NOT_A_REPLACEMENT =
   /보충|첨가|누유|누수|수리|세척|세정|청소|연마|충전|펑크|공임|기술료|소계|합계|부가세|할인|\b(top.?up|additive|leak|repair|clean|labou?r|total|discount)/;
 const INSPECTION = /점검|진단|검사|\b(inspect|check|test)/;
+const ENDS_UNREPLACED = /(점검|보충)\s*$/;
 const REPLACEMENT = /교환|교체|\b(replace|change)/;
 
 /** Words before a name that make it another part: 클러치 디스크, 고전압 배터리. */
 const ANOTHER_PART =
   /타이밍|예열|클러치|고전압|구동용|메인|하이브리드|스마트키|리모[컨콘]|블랙박스|파워|스티어링|디퍼|데후|트랜스퍼|기어|주차|폐\s*$|\b(timing|glow|clutch|high.?voltage|hybrid|key|steering|differential|gear|transmission|parking)/;
-const REAR = /뒤|뒷|리어|후륜|후방|(^|[\s(])후|\brear\b/;
+const REAR = /뒤|뒷|리어|후륜|후방|(^|\()후|\s후$|\brear\b/;
 const FRONT = /앞|\bfront\b/i;
 
 // In both languages the last noun says what a thing is, so 냉각수 호스 is a hose. Only these may follow a name.
@@ -33,7 +34,7 @@ function patternOf(name: string): RegExp | null {
   const letters = normalise(name)
     .replace(/\(.*?\)/g, '')
     .replace(NOT_A_LETTER, '')
-    .replace(/(?<=.{3})(교환|교체|세트|s)$/, '');
+    .replace(/(?<=.{3})(교환|교체|세트|set|s)$/, '');
   if (!letters) return null;
   const before = /^[a-z]/.test(letters) ? '(?<![a-z])' : '';
   const after = /[a-z]$/.test(letters) ? 's?(?![a-z])' : '';
@@ -63,8 +64,12 @@ function mentionsIn<Item extends Matchable>(job: string, items: readonly Item[])
   return kept;
 }
 
+function isOtherWork(job: string): boolean {
+  return NOT_A_REPLACEMENT.test(job) || (INSPECTION.test(job) && !REPLACEMENT.test(job));
+}
+
 function itemOfJob<Item extends Matchable>(job: string, items: readonly Item[]): Item | null {
-  if (NOT_A_REPLACEMENT.test(job) || (INSPECTION.test(job) && !REPLACEMENT.test(job))) return null;
+  if (isOtherWork(job)) return null;
 
   const mention = mentionsIn(job, items).find(({ item, start, end }) => {
     if (ANOTHER_PART.test(job.slice(0, start))) return false;
@@ -86,7 +91,11 @@ function itemsOfLine<Item extends Matchable>(line: string, items: readonly Item[
     ),
   );
   if (named) return [named];
-  return words.split(JOB_SEPARATOR).flatMap((job) => itemOfJob(job.trim(), items) ?? []);
+
+  // A Korean list shares its last verb: 냉각수 및 브레이크액 점검 replaces neither.
+  const jobs = words.split(JOB_SEPARATOR);
+  const replaced = ENDS_UNREPLACED.test(words) ? jobs.filter((job) => REPLACEMENT.test(job)) : jobs;
+  return replaced.flatMap((job) => itemOfJob(job.trim(), items) ?? []);
 }
 
 /** Every service item that the lines of a repair statement say was done. */
