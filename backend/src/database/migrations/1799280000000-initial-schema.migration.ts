@@ -114,6 +114,36 @@ export class InitialSchema1799280000000 implements MigrationInterface {
         CONSTRAINT "PK_c5c1d26d2e1b7bdf4383d96573a" PRIMARY KEY ("id")
       );
       CREATE INDEX "odometer_entries_of_vehicle" ON "odometer_entries"  ("vehicle_id", "date", "created_at", "id");
+      CREATE TABLE "service_items" (
+        "id" uuid NOT NULL DEFAULT gen_random_uuid(),
+        "model_key" text NOT NULL,
+        "key" text NOT NULL,
+        "name" text NOT NULL,
+        "name_en" text,
+        "interval_km" integer,
+        "interval_months" integer,
+        "price_low_krw" integer NOT NULL,
+        "price_high_krw" integer NOT NULL,
+        "guide_text" text NOT NULL,
+        "guide_text_en" text,
+        "fuel_types" text array NOT NULL DEFAULT '{}',
+        "aliases" text array NOT NULL DEFAULT '{}',
+        CONSTRAINT "PK_7383c18e3c8e4956860b117728a" PRIMARY KEY ("id")
+      );
+      CREATE UNIQUE INDEX "service_items_of_model" ON "service_items"  ("model_key", "key");
+      CREATE TABLE "service_marks" (
+        "vehicle_id" uuid NOT NULL,
+        "key" text NOT NULL,
+        "date" date NOT NULL,
+        "km" integer,
+        CONSTRAINT "PK_41815200658af3d02ccdd38f7f1" PRIMARY KEY ("vehicle_id", "key")
+      );
+      CREATE TABLE "service_reminders" (
+        "vehicle_id" uuid NOT NULL,
+        "key" text NOT NULL,
+        "last_service" text NOT NULL,
+        CONSTRAINT "PK_cfabcd708541a326a81e4853b89" PRIMARY KEY ("vehicle_id", "key", "last_service")
+      );
       CREATE TABLE "photos" (
         "id" uuid NOT NULL,
         "sender_id" uuid,
@@ -127,6 +157,32 @@ export class InitialSchema1799280000000 implements MigrationInterface {
       CREATE INDEX "photos_of_holder" ON "photos"  ("holder_id");
       CREATE INDEX "photos_of_vehicle" ON "photos"  ("vehicle_id");
       CREATE INDEX "photos_to_sweep" ON "photos"  ("remove_at") WHERE remove_at IS NOT NULL;
+      CREATE TABLE "sales" (
+        "id" text NOT NULL,
+        "model_key" text NOT NULL,
+        "year" smallint NOT NULL,
+        "km" integer NOT NULL,
+        "sold_on" date NOT NULL,
+        "price_krw" integer NOT NULL,
+        CONSTRAINT "PK_4f0bc990ae81dba46da680895ea" PRIMARY KEY ("id")
+      );
+      CREATE INDEX "sales_of_model" ON "sales"  ("model_key", "year", "sold_on", "km", "price_krw");
+      CREATE TABLE "value_estimates" (
+        "vehicle_id" uuid NOT NULL,
+        "id" uuid NOT NULL,
+        "model_key" text,
+        "year" smallint NOT NULL,
+        "mileage_km" integer NOT NULL,
+        "low_krw" integer,
+        "mid_krw" integer,
+        "high_krw" integer,
+        "sample_count" integer NOT NULL,
+        "median_km" integer,
+        "adjustment_percent" double precision,
+        "sales" jsonb NOT NULL,
+        "computed_at" TIMESTAMP WITH TIME ZONE NOT NULL,
+        CONSTRAINT "PK_3148714e055e06339851c1c01a7" PRIMARY KEY ("vehicle_id")
+      );
       CREATE TABLE "vehicles" (
         "maker" text NOT NULL,
         "model" text NOT NULL,
@@ -160,8 +216,16 @@ export class InitialSchema1799280000000 implements MigrationInterface {
         FOREIGN KEY ("owner_id") REFERENCES "users"("id") ON DELETE CASCADE ON UPDATE NO ACTION;
       ALTER TABLE "odometer_entries" ADD CONSTRAINT "FK_4069e69b1c593dbd5c66f6aa2d9"
         FOREIGN KEY ("vehicle_id") REFERENCES "vehicles"("id") ON DELETE CASCADE ON UPDATE NO ACTION;
+      ALTER TABLE "service_items" ADD CONSTRAINT "FK_cbe73afccbeeec3148fab227126"
+        FOREIGN KEY ("model_key") REFERENCES "models"("key") ON DELETE NO ACTION ON UPDATE NO ACTION;
+      ALTER TABLE "service_marks" ADD CONSTRAINT "FK_5b595e4e18465deadae496bbe65"
+        FOREIGN KEY ("vehicle_id") REFERENCES "vehicles"("id") ON DELETE CASCADE ON UPDATE NO ACTION;
+      ALTER TABLE "service_reminders" ADD CONSTRAINT "FK_281a52e31804f9922b4ddc79d58"
+        FOREIGN KEY ("vehicle_id") REFERENCES "vehicles"("id") ON DELETE CASCADE ON UPDATE NO ACTION;
       ALTER TABLE "photos" ADD CONSTRAINT "FK_4eb35042dcef62612b21463fb7a"
         FOREIGN KEY ("sender_id") REFERENCES "users"("id") ON DELETE SET NULL ON UPDATE NO ACTION;
+      ALTER TABLE "value_estimates" ADD CONSTRAINT "FK_3148714e055e06339851c1c01a7"
+        FOREIGN KEY ("vehicle_id") REFERENCES "vehicles"("id") ON DELETE CASCADE ON UPDATE NO ACTION;
       ALTER TABLE "vehicles" ADD CONSTRAINT "FK_490a6fd6eb12a0a64e87b534dd9"
         FOREIGN KEY ("owner_id") REFERENCES "users"("id") ON DELETE CASCADE ON UPDATE NO ACTION;
     `);
@@ -171,7 +235,8 @@ export class InitialSchema1799280000000 implements MigrationInterface {
     await runner.query(`
       DROP TABLE
         "expenses", "log_counters", "log_versions", "models", "odometer_entries",
-        "photos", "rate_limits", "sessions", "sign_in_codes", "spec_records", "users",
+        "photos", "rate_limits", "sales", "service_items", "service_marks", "service_reminders",
+        "sessions", "sign_in_codes", "spec_records", "users", "value_estimates",
         "vehicles";
     `);
   }
