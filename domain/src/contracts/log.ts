@@ -105,6 +105,7 @@ export const expenseWriteSchema = expenseFieldsSchema
       serviceItemIds,
     };
   });
+export type ExpenseWrite = z.infer<typeof expenseWriteSchema>;
 
 const odometerFieldsSchema = z.object({
   vehicleId: idSchema,
@@ -113,6 +114,7 @@ const odometerFieldsSchema = z.object({
 });
 
 export const odometerWriteSchema = odometerFieldsSchema.extend(writeSchema.shape);
+export type OdometerWrite = z.infer<typeof odometerWriteSchema>;
 
 const recordSchema = z.object({ id: idSchema, createdAt: instantSchema, editedAt: instantSchema });
 

@@ -14,19 +14,25 @@ export function stampAfter(previous: string | undefined, serverNowMs: number): s
   return new Date(Math.max(serverNowMs, previous ? Date.parse(previous) + 1 : 0)).toISOString();
 }
 
-/** The server's side of last-write-wins: the version to store, or null when the write has lost or is a replay. */
+/** The server's side of last-write-wins. A write that has lost, or is a replay, leaves the version as it was. */
 export function acceptEdit(
-  stored: EntryVersion | undefined,
+  stored: EntryVersion | null,
   { editedAt, queuedAt = editedAt }: Edit,
   now: string,
-): EntryVersion | null {
+): { won: boolean; version: EntryVersion } {
   const cappedEdits = stored?.cappedEdits ?? [];
-  if (stored && editedAt <= stored.editedAt) return null;
-  if (cappedEdits.some((capped) => capped.queuedAt === queuedAt && editedAt <= capped.editedAt)) return null;
-  if (editedAt <= now) return { editedAt, cappedEdits };
-  return {
+  const replayed = cappedEdits.some((capped) => capped.queuedAt === queuedAt && editedAt <= capped.editedAt);
+  if (stored && (replayed || editedAt <= stored.editedAt)) return { won: false, version: stored };
+  if (editedAt <= now) return { won: true, version: { editedAt, cappedEdits } };
+  const version = {
     // Another server's clock may be ahead of ours, and a stamp must never go back.
     editedAt: stored && stored.editedAt > now ? stored.editedAt : now,
     cappedEdits: [...cappedEdits, { queuedAt, editedAt }].slice(-CAPPED_EDITS_KEPT),
   };
+  return { won: true, version };
+}
+
+/** The server allows a day's slack, for a phone whose today is ahead of Seoul's. */
+export function latestLogDate(now: Date): string {
+  return new Date(now.getTime() + (9 + 24) * 3_600_000).toISOString().slice(0, 10);
 }
