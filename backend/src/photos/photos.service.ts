@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { PhotoSize, UploadedPhoto } from '@chageun/domain/contracts/photos';
+import { photoIdOf, type PhotoSize, photoUrlOf, type UploadedPhoto } from '@chageun/domain/contracts/photos';
 import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager, type FindOptionsWhere, In, LessThanOrEqual, Not } from 'typeorm';
 import { UsersService } from '../auth/users.service.ts';
@@ -8,9 +8,10 @@ import { ApiError, notFound } from '../common/api-error.ts';
 import { Clock } from '../common/clock.ts';
 import { type RateLimit, RateLimits } from '../common/rate-limits.ts';
 import { Jobs } from '../jobs/jobs.service.ts';
+import { VehiclesService } from '../vehicles/vehicles.service.ts';
 import { PhotoFiles } from './photo-files.ts';
 import { PhotoEntity } from './photo.entity.ts';
-import { reEncode } from './re-encode.ts';
+import { checkPhoto, reEncode } from './re-encode.ts';
 
 /** The record that holds some photos. Those of a record about a car are removed with the car. */
 export interface PhotoHolder {
@@ -21,7 +22,6 @@ export interface PhotoHolder {
 
 type MaySee = (viewer: Account, holderId: string) => Promise<boolean>;
 
-const URL_PREFIX = '/photos/';
 const SWEEP_TASK = 'remove-photos';
 const SWEEP_BATCH = 50;
 // Long enough for a draft to be finished, an offline entry to be sent or a delete to be undone.
@@ -40,10 +40,12 @@ export class PhotosService {
     private readonly jobs: Jobs,
     private readonly rateLimits: RateLimits,
     users: UsersService,
+    vehicles: VehiclesService,
   ) {
     jobs.task(SWEEP_TASK, () => this.sweep());
     jobs.everyHour('sweep-photos', () => this.sweep());
     users.beforeRemoval((manager, senderId) => this.eraseWhere(manager, { senderId }));
+    vehicles.beforeRemoval((manager, { id }) => this.eraseWhere(manager, { vehicleId: id }));
   }
 
   /** Says who, besides its sender, may see a photo that a record of this kind holds. */
@@ -52,13 +54,24 @@ export class PhotosService {
   }
 
   async store(senderId: string, original: Buffer): Promise<UploadedPhoto> {
+    const [stored] = await this.storeWhile(senderId, original, () => Promise.resolve());
+    return stored;
+  }
+
+  /** Re-encodes a photo while `work` reads it. Nothing is stored if that fails. */
+  async storeWhile<Result>(
+    senderId: string,
+    original: Buffer,
+    work: () => Promise<Result>,
+  ): Promise<[UploadedPhoto, Result]> {
+    const size = await checkPhoto(original);
     await this.rateLimits.consume(UPLOADS, senderId);
-    const { jpegs, width, height } = await reEncode(original);
+    const [{ jpegs, width, height }, result] = await Promise.all([reEncode(original, size), work()]);
     const id = randomUUID();
     // The row comes first, so that the sweep also finds the files of an upload that broke off.
     await this.database.manager.insert(PhotoEntity, { id, senderId, removeAt: this.endOfUnheldLife() });
     await this.files.write(id, jpegs);
-    return { url: URL_PREFIX + id, width, height };
+    return [{ url: photoUrlOf(id), width, height }, result];
   }
 
   async read(viewer: Account, id: string, size: PhotoSize): Promise<Uint8Array> {
@@ -86,7 +99,7 @@ export class PhotosService {
     senderId: string,
     urls: readonly string[],
   ): Promise<string[]> {
-    const ids = urls.map((url) => url.slice(URL_PREFIX.length));
+    const ids = urls.map(photoIdOf);
     await manager.update(
       PhotoEntity,
       { holderKind: kind, holderId: id, id: Not(In(ids)) },
@@ -99,7 +112,7 @@ export class PhotosService {
        RETURNING id`,
       [kind, id, vehicleId ?? null, ids, senderId, this.clock.now()],
     );
-    return urls.filter((url) => held.some((photo) => URL_PREFIX + photo.id === url));
+    return urls.filter((url) => held.some((photo) => photoUrlOf(photo.id) === url));
   }
 
   /** Lets go of a holder's photos. For a week only their sender sees them, and can attach them again. */

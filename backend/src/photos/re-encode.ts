@@ -3,9 +3,12 @@ import type { PhotoSize } from '@chageun/domain/contracts/photos';
 import sharp from 'sharp';
 import { ApiError } from '../common/api-error.ts';
 
-export interface CleanPhoto {
+interface Dimensions {
   width: number;
   height: number;
+}
+
+interface CleanPhoto extends Dimensions {
   jpegs: Record<PhotoSize, Buffer>;
 }
 
@@ -16,21 +19,25 @@ const KEPT_PIXELS = 6_000_000;
 const LONGEST_SIDE = 16_000;
 const THUMBNAIL_SIDE = 360;
 
-/** Upright JPEGs with none of the original's metadata, such as where it was taken. */
-export async function reEncode(original: Buffer): Promise<CleanPhoto> {
+/** Refuses what can be refused from the file's header alone. */
+export async function checkPhoto(original: Buffer): Promise<Dimensions> {
   if (original.length === 0) throw new ApiError('photo_unreadable', 'The file is empty');
   if (!JPEG_PNG_OR_WEBP.test(original.toString('hex', 0, 12))) {
     throw new ApiError('photo_unsupported', 'A photo must be JPEG, PNG or WebP');
   }
-  const { autoOrient: upright } = await sharp(original, { limitInputPixels: false })
+  const { width, height } = await sharp(original, { limitInputPixels: false })
     .metadata()
     .catch(refuseDamaged);
-  const pixels = upright.width * upright.height;
-  if (pixels > LIMITS.photoPixels) {
+  if (width * height > LIMITS.photoPixels) {
     throw new ApiError('photo_too_large', `A photo is at most ${LIMITS.photoPixels / 1e6} megapixels`);
   }
-  const longerSide = Math.max(upright.width, upright.height);
-  const side = Math.min(LONGEST_SIDE, Math.round(longerSide * Math.sqrt(KEPT_PIXELS / pixels)));
+  return { width, height };
+}
+
+/** Upright JPEGs with none of the original's metadata, such as where it was taken. */
+export async function reEncode(original: Buffer, { width, height }: Dimensions): Promise<CleanPhoto> {
+  const longerSide = Math.max(width, height);
+  const side = Math.min(LONGEST_SIDE, Math.round(longerSide * Math.sqrt(KEPT_PIXELS / (width * height))));
   const image = sharp(original, { autoOrient: true, failOn: 'error' }).flatten({ background: 'white' });
   const [full, thumbnail] = await Promise.all([
     image

@@ -8,6 +8,16 @@ export type PhotoSize = z.infer<typeof photoSizeSchema>;
 export const uploadedPhotoSchema = z.object({ url: photoUrlSchema, width: z.int(), height: z.int() });
 export type UploadedPhoto = z.infer<typeof uploadedPhotoSchema>;
 
+const URL_PREFIX = '/photos/';
+
+export function photoUrlOf(id: string): string {
+  return URL_PREFIX + id;
+}
+
+export function photoIdOf(url: string): string {
+  return url.slice(URL_PREFIX.length);
+}
+
 export const photoRoutes = {
   upload: route({
     summary: 'Store a JPEG, PNG or WebP photo. It is private to its sender until a record holds it',
