@@ -23,6 +23,7 @@ interface Measured {
 }
 
 export interface EfficiencyHistory extends Measured {
+  energy: EnergyCategory;
   fills: Expense[];
   /** Fill to fill since the last exact stretch, for an owner who does not fill the tank. */
   estimates: Stretch[];
@@ -111,7 +112,7 @@ export function efficiencyHistory(
     ),
   );
   const { stretches: estimates } = measure(unmeasured, () => true);
-  return { ...exact, fills, estimates: estimates.length >= FEWEST_FOR_ESTIMATE ? estimates : [] };
+  return { ...exact, energy, fills, estimates: estimates.length >= FEWEST_FOR_ESTIMATE ? estimates : [] };
 }
 
 /** Total km over total quantity, to two decimals. */

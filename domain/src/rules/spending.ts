@@ -100,11 +100,12 @@ export function averageKrw(
   const counted = intervals.filter(
     ({ start, end, amountKrw }) => amountKrw > 0 || (end >= logStart && start <= today),
   );
-  return counted.length === 0 ? null : Big(totalKrw(counted)).div(counted.length).round().toNumber();
+  return wonPer(totalKrw(counted), counted.length);
 }
 
-export function wonPerKm(amountKrw: number, km: number | null): number | null {
-  return km ? Big(amountKrw).div(km).round().toNumber() : null;
+/** Whole won for each km, entry or interval. Null when there are none. */
+export function wonPer(amountKrw: number, count: number | null): number | null {
+  return count ? Big(amountKrw).div(count).round().toNumber() : null;
 }
 
 /** Spellings that differ only in case or spaces are one merchant, under the latest. */

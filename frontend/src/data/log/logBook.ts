@@ -27,7 +27,7 @@ export interface LogSnapshot {
   cars: ReadonlyMap<string, CarEntries>;
   unsent: ReadonlyMap<string, UnsentWrite>;
   /** Why the last sync did not finish. */
-  failure: unknown;
+  failure: Error | null;
 }
 
 export interface LogBookPorts {
@@ -52,7 +52,7 @@ export class LogBook {
   private readonly index = new CarIndex();
   private loading: Promise<void> | null = null;
   private loaded = false;
-  private failure: unknown = null;
+  private failure: Error | null = null;
   private running: Promise<void> = Promise.resolve();
   private waiting: Promise<void> | null = null;
 
@@ -118,7 +118,7 @@ export class LogBook {
   sync(): Promise<void> {
     this.waiting ??= this.running.then(async () => {
       this.waiting = null;
-      this.failure = await this.exchange().catch((error: unknown) => error);
+      this.failure = await this.exchange().catch((error: unknown) => error as Error);
       this.publish([]);
     });
     this.running = this.waiting;

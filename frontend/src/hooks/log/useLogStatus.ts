@@ -6,8 +6,9 @@ export interface LogStatus {
   status: 'loading' | 'failed' | 'ready';
   unsent: ReadonlyMap<string, UnsentWrite>;
   /** Why the last sync failed, or null. */
-  error: unknown;
+  error: Error | null;
   retry: () => void;
+  refresh: () => Promise<void>;
 }
 
 const retry = (): void => void syncLog();
@@ -16,5 +17,11 @@ export function useLogStatus(): LogStatus {
   const complete = useLogSnapshot((log) => log.complete);
   const error = useLogSnapshot((log) => log.failure);
   const unsent = useLogSnapshot((log) => log.unsent);
-  return { status: complete ? 'ready' : error ? 'failed' : 'loading', unsent, error, retry };
+  return {
+    status: complete ? 'ready' : error ? 'failed' : 'loading',
+    unsent,
+    error,
+    retry,
+    refresh: syncLog,
+  };
 }

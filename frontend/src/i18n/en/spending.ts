@@ -10,6 +10,13 @@ export const spending = {
   },
   soFar: { week: 'this time last week', month: 'this time last month', year: 'this time last year' },
   before: { week: 'the week before', month: 'in {{month}}', year: 'in {{year}}' },
+  dates: {
+    inYear: '{{days}} {{year}}',
+    days: '{{from}} – {{to}}',
+    daysOfMonth: '{{fromDay}}–{{to}}',
+    short: '{{day}}/{{month}}',
+  },
+  matching: 'Only entries that match “{{search}}”',
   chart: 'Spending by category',
   nothingSpent: 'Nothing spent',
   open: { week: 'Open this week', month: 'Open this month', year: 'Open this year' },

@@ -13,6 +13,13 @@ export const spending: Korean<typeof english> = {
   },
   soFar: { week: '지난주 이맘때', month: '지난달 이맘때', year: '작년 이맘때' },
   before: { week: '이전 주', month: '{{month}}', year: '{{year}}' },
+  dates: {
+    inYear: '{{year}} {{days}}',
+    days: '{{from}}~{{to}}',
+    daysOfMonth: '{{from}}~{{toDay}}일',
+    short: '{{month}}/{{day}}',
+  },
+  matching: '‘{{search}}’ 검색 결과만 보고 있어요',
   chart: '항목별 지출',
   nothingSpent: '지출 없음',
   open: { week: '이 주 자세히 보기', month: '이 달 자세히 보기', year: '이 해 자세히 보기' },

@@ -1,0 +1,115 @@
+import { isExpense, type LogEntry } from '@chageun/domain/contracts/log';
+import { totalKrw } from '@chageun/domain/rules/spending';
+import { FlashList, type ListRenderItem } from '@shopify/flash-list';
+import { useCallback, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RefreshControl, View } from 'react-native';
+import { useLogStatus } from '../../hooks/log/useLogStatus';
+import { FLOATING_BUTTON_CLEARANCE } from '../../theme/sizes';
+import { usePalette } from '../../theme/usePalette';
+import { formatWon } from '../../utils/format';
+import { openEntry, type LogRow } from '../../utils/logRows';
+import { dayTitle } from '../../utils/periodWords';
+import { DayBand, SectionTitle, Text } from '../kit';
+import { EntryRow } from './EntryRow';
+import { SyncNotices } from './SyncNotices';
+
+interface EntryListProps {
+  rows: readonly LogRow[];
+  remarkOn: (entry: LogEntry) => string;
+  /** The cards that head the list and scroll with it. */
+  children: ReactNode;
+  /** Replaces the sentence that says the period is empty. */
+  empty?: ReactElement | null;
+  footer?: ReactNode;
+}
+
+const keyOf = ({ key }: LogRow): string => key;
+const typeOf = ({ type }: LogRow): string => type;
+
+// A new period replaces the rows, so there is no position among them to hold.
+const FREE_POSITION = { disabled: true };
+
+/** Entries under sticky day bands. Only the rows in view are drawn. */
+export function EntryList({ rows, remarkOn, children, empty, footer }: EntryListProps): ReactElement {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const { unsent, refresh } = useLogStatus();
+  const [refreshing, setRefreshing] = useState(false);
+  const bands = useMemo(() => rows.flatMap(({ type }, index) => (type === 'day' ? index : [])), [rows]);
+
+  const renderRow = useCallback<ListRenderItem<LogRow>>(
+    ({ item: row }) => {
+      if (row.type === 'otherDates')
+        return (
+          <View className="px-3 pb-2 pt-1">
+            <SectionTitle title={t('log.search.otherDates')} />
+          </View>
+        );
+      if (row.type === 'day') {
+        const spent = totalKrw(row.entries.filter(isExpense));
+        return <DayBand title={dayTitle(row.date)} badge={spent > 0 ? formatWon(spent) : undefined} />;
+      }
+      const write = unsent.get(row.key);
+      return (
+        <EntryRow
+          entry={row.entry}
+          remark={remarkOn(row.entry)}
+          unsent={write && (write.refusal ? 'refused' : 'pending')}
+          onOpen={openEntry}
+        />
+      );
+    },
+    [t, unsent, remarkOn],
+  );
+
+  const pull = (): void => {
+    setRefreshing(true);
+    void refresh().then(() => setRefreshing(false));
+  };
+
+  return (
+    <FlashList
+      testID="log-entries"
+      data={rows}
+      renderItem={renderRow}
+      keyExtractor={keyOf}
+      getItemType={typeOf}
+      stickyHeaderIndices={bands}
+      maintainVisibleContentPosition={FREE_POSITION}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      refreshControl={
+        <RefreshControl
+          refreshing={refreshing}
+          onRefresh={pull}
+          tintColor={palette.primary}
+          colors={[palette.primary]}
+          progressBackgroundColor={palette.card}
+        />
+      }
+      ListHeaderComponent={
+        <View className="gap-3 p-3">
+          <SyncNotices />
+          {children}
+        </View>
+      }
+      ListEmptyComponent={
+        empty === undefined ? (
+          <View className="p-4">
+            <Text colour="muted" align="center">
+              {t('log.empty.period')}
+            </Text>
+          </View>
+        ) : (
+          empty
+        )
+      }
+      ListFooterComponent={
+        <View className="items-center gap-1 px-3 pt-3" style={{ paddingBottom: FLOATING_BUTTON_CLEARANCE }}>
+          {footer}
+        </View>
+      }
+    />
+  );
+}
