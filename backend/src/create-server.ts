@@ -10,6 +10,7 @@ import { RateLimits } from './common/rate-limits.ts';
 import { Settings } from './common/settings.ts';
 import { openDatabase } from './database/data-source.ts';
 import { MailSender } from './delivery/mail.ts';
+import { PushSender } from './delivery/push.ts';
 import { SmsSender } from './delivery/sms.ts';
 import { FEATURES } from './features.ts';
 import { ErrorFilter } from './http/error.filter.ts';
@@ -22,6 +23,7 @@ export interface Ports {
   mail: MailSender;
   /** With none, people sign in by e-mail only. */
   sms: SmsSender | null;
+  push: PushSender;
 }
 
 export type Server = NestFastifyApplication;
@@ -52,6 +54,7 @@ function rootModule(settings: Settings, ports: Ports, database: DataSource): Dyn
     { provide: Clock, useValue: ports.clock },
     { provide: MailSender, useValue: ports.mail },
     { provide: SmsSender, useValue: ports.sms },
+    { provide: PushSender, useValue: ports.push },
     Jobs,
     RateLimits,
   ];

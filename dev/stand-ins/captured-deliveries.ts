@@ -1,6 +1,8 @@
+import { randomUUID } from 'node:crypto';
 import { identifierSchema } from '@chageun/domain/contracts/auth';
 import type { Ports } from '../../backend/src/create-server.ts';
 import type { Mail } from '../../backend/src/delivery/mail.ts';
+import type { PushMessage } from '../../backend/src/delivery/push.ts';
 import type { Sms } from '../../backend/src/delivery/sms.ts';
 import type { CapturedMessage } from '../panel.types.ts';
 
@@ -8,6 +10,7 @@ import type { CapturedMessage } from '../panel.types.ts';
 export class CapturedDeliveries {
   readonly mail: Mail[] = [];
   readonly sms: Sms[] = [];
+  readonly pushes: PushMessage[] = [];
   /** All three kinds, oldest first. */
   readonly messages: CapturedMessage[] = [];
 
@@ -25,6 +28,14 @@ export class CapturedDeliveries {
         this.note('sms', sms.to, sms.text);
         return Promise.resolve();
       },
+    },
+    push: {
+      send: (pushes) => {
+        this.pushes.push(...pushes);
+        for (const { token, title, body } of pushes) this.note('push', token, `${title}: ${body}`);
+        return Promise.resolve(pushes.map(() => ({ outcome: 'accepted', receiptId: randomUUID() })));
+      },
+      receipts: (ids) => Promise.resolve(new Map(ids.map((id) => [id, 'delivered']))),
     },
   };
 

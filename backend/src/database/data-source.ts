@@ -5,6 +5,7 @@ import { pathToFileURL } from 'node:url';
 import { Logger, type Type } from '@nestjs/common';
 import { runMigrations as migrateJobQueue } from 'graphile-worker';
 import { DataSource } from 'typeorm';
+import { SettingsError } from '../common/settings.ts';
 import { workerOptions } from '../jobs/worker-options.ts';
 import { SnakeCaseNaming } from './snake-case-naming.ts';
 
@@ -26,7 +27,7 @@ async function classesIn(kind: 'entity' | 'migration'): Promise<Type[]> {
 
 /** Connects and leaves the tables as they are. */
 export async function connect(url: string, poolSize = 4): Promise<DataSource> {
-  return new DataSource({
+  const database = new DataSource({
     type: 'postgres',
     url,
     poolSize,
@@ -39,7 +40,12 @@ export async function connect(url: string, poolSize = 4): Promise<DataSource> {
     namingStrategy: new SnakeCaseNaming(),
     entities: await classesIn('entity'),
     migrations: await classesIn('migration'),
-  }).initialize();
+  });
+  return database.initialize().catch((cause: unknown) => {
+    // For a host with several addresses, Node's error has no message of its own.
+    const reason = String(cause instanceof AggregateError ? cause.errors[0] : cause);
+    throw new SettingsError(`Cannot open the database at DATABASE_URL (${reason})`, { cause });
+  });
 }
 
 /** Connects and migrates. Servers that start together take turns. */

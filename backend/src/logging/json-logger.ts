@@ -35,6 +35,10 @@ export class JsonLogger implements LoggerService {
     this.reportCrash(error);
   }
 
+  flush(): Promise<unknown> {
+    return new Promise((resolve) => this.output.flush(resolve));
+  }
+
   /** Names the route's pattern, never its address: paths and queries hold plates and positions. */
   logRequestsOf(fastify: FastifyInstance): void {
     fastify.addHook('onResponse', (request, reply, next) => {
