@@ -54,7 +54,9 @@ export async function deleteVehicle(id: string): Promise<void> {
   }
 }
 
+/** Apart from `deleteVehicle`, so that the car's own screen can be left before the car vanishes from it. */
 export function forgetVehicle(id: string): void {
+  queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey.includes(id) });
   changeGarage((cars) => cars.filter((car) => car.id !== id));
 }
 
