@@ -9,6 +9,7 @@ function project(platform) {
   const [babel, options] = preset.transform['\\.[jt]sx?$'];
   return {
     ...preset,
+    displayName: platform,
     rootDir: path.dirname(__dirname),
     roots: ['<rootDir>/frontend/src', '<rootDir>/test/phone'],
     testMatch: ['**/*.test.ts?(x)'],

@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import { BackgroundWork } from '../components/shell/BackgroundWork';
 import { gatedScreen } from '../components/shell/RouteGate';
@@ -9,7 +10,7 @@ import { usePalette } from '../theme/usePalette';
 export { CrashScreen as ErrorBoundary } from '../components/shell/CrashScreen';
 
 // Off by default in a browser, where a hidden tab would stay within reach of keyboard and screen reader.
-enableScreens();
+if (Platform.OS === 'web') enableScreens();
 
 export default function ShellLayout(): ReactElement {
   const palette = usePalette();

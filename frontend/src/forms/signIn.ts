@@ -1,20 +1,19 @@
 import { codeSchema, displayNameSchema } from '@chageun/domain/contracts/auth';
-import { parseIdentifier } from '@chageun/domain/rules/identifier';
+import { parseIdentifier, type IdentifierKind } from '@chageun/domain/rules/identifier';
 import { z } from 'zod';
 
 export interface IdentifierValues {
   identifier: string;
 }
 
-export function identifierForm(smsOffered: boolean): z.ZodType<IdentifierValues, IdentifierValues> {
+export type AcceptedIdentifier = IdentifierKind | 'either';
+
+export function identifierForm(accepted: AcceptedIdentifier): z.ZodType<IdentifierValues, IdentifierValues> {
   return z.object({
-    identifier: z
-      .string()
-      .refine((typed) => parseIdentifier(typed) !== null, smsOffered ? 'auth.badIdentifier' : 'auth.badEmail')
-      .refine(
-        (typed) => smsOffered || parseIdentifier(typed)?.kind !== 'phone',
-        'auth.errors.sms_not_offered',
-      ),
+    identifier: z.string().refine((typed) => {
+      const kind = parseIdentifier(typed)?.kind;
+      return accepted === 'either' ? kind !== undefined : kind === accepted;
+    }, `auth.${accepted}.refused`),
   });
 }
 

@@ -11,9 +11,9 @@ export function IdentifierStep({ flow, intro }: { flow: CodeFlow; intro: string 
       <FormField
         control={flow.identifierControl}
         name="identifier"
-        label={t(flow.smsOffered ? 'auth.phoneOrEmail' : 'auth.email')}
-        placeholder={t(flow.smsOffered ? 'auth.phoneExample' : 'auth.emailExample')}
-        inputMode="email"
+        label={t(`auth.${flow.accepted}.label`)}
+        placeholder={t(flow.accepted === 'email' ? 'auth.emailExample' : 'auth.phoneExample')}
+        inputMode={flow.accepted === 'phone' ? 'tel' : 'email'}
         autoComplete="username"
         autoCapitalize="none"
         autoCorrect={false}

@@ -1,7 +1,6 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useMemo, type ReactElement, type ReactNode } from 'react';
-import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { PaperProvider, Portal } from 'react-native-paper';
@@ -14,6 +13,7 @@ import { dressWindow } from '../../theme/dressWindow';
 import { PALETTES } from '../../theme/palette';
 import { paperTheme } from '../../theme/paperTheme';
 import { PaletteContext } from '../../theme/usePalette';
+import { useSystemScheme } from '../../theme/useSystemScheme';
 import { ConfirmHost } from '../kit/ConfirmHost';
 import { ToastHost } from '../kit/ToastHost';
 
@@ -21,7 +21,7 @@ export function Providers({ children }: { children: ReactNode }): ReactElement |
   const queryClient = useStartUp();
   const user = useSession((session) => session.user);
   const { appearance, locale } = usePreferences();
-  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const systemScheme = useSystemScheme();
   const scheme = appearance === 'system' ? systemScheme : appearance;
   const palette = PALETTES[scheme];
   const theme = useMemo(() => paperTheme(scheme), [scheme]);

@@ -1,15 +1,21 @@
-import { parseIdentifier, readablePhone } from '@chageun/domain/rules/identifier';
+import { parseIdentifier, readablePhone, type IdentifierKind } from '@chageun/domain/rules/identifier';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useForm, type Control } from 'react-hook-form';
 import { requestCode, signInMethodsQuery, signInWithCode } from '../../data/auth';
-import { codeForm, identifierForm, isWholeCode, type IdentifierValues } from '../../forms/signIn';
+import {
+  codeForm,
+  identifierForm,
+  isWholeCode,
+  type AcceptedIdentifier,
+  type IdentifierValues,
+} from '../../forms/signIn';
 import { failureText } from '../../i18n/failureText';
 import { useCountdown } from './useCountdown';
 
 export interface CodeFlow {
-  smsOffered: boolean;
+  accepted: AcceptedIdentifier;
   identifierControl: Control<IdentifierValues>;
   codeControl: Control<{ code: string }>;
   /** Where the code went, as people write it. Null until one is sent. */
@@ -27,10 +33,12 @@ export interface CodeFlow {
 /** Sends a one-time code and hands it to `redeem`, which by default signs in. */
 export function useCodeFlow(
   redeem: (identifier: string, code: string) => Promise<void> = signInWithCode,
+  only?: IdentifierKind,
 ): CodeFlow {
   const smsOffered = useQuery(signInMethodsQuery).data?.sms ?? true;
+  const accepted = only ?? (smsOffered ? 'either' : 'email');
   const identifierStep = useForm({
-    resolver: zodResolver(identifierForm(smsOffered)),
+    resolver: zodResolver(identifierForm(accepted)),
     defaultValues: { identifier: '' },
   });
   const codeStep = useForm({ resolver: zodResolver(codeForm), defaultValues: { code: '' } });
@@ -62,7 +70,7 @@ export function useCodeFlow(
   };
 
   return {
-    smsOffered,
+    accepted,
     identifierControl: identifierStep.control,
     codeControl: codeStep.control,
     sentTo,
