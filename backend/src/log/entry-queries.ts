@@ -50,8 +50,15 @@ export function selectReadings(
   return manager.query(`${SELECT_READINGS} AND vehicle_id = ANY($1)`, [vehicleIds]);
 }
 
-export function selectLatestReading(manager: EntityManager, vehicleId: string): Promise<Reading[]> {
-  return manager.query(`${SELECT_READINGS} AND vehicle_id = $1 ${NEWEST_FIRST} LIMIT 1`, [vehicleId]);
+export function selectLatestReading(
+  manager: EntityManager,
+  vehicleId: string,
+  upTo = 'infinity',
+): Promise<Reading[]> {
+  return manager.query(`${SELECT_READINGS} AND vehicle_id = $1 AND date <= $2 ${NEWEST_FIRST} LIMIT 1`, [
+    vehicleId,
+    upTo,
+  ]);
 }
 
 /** All of the timeline that a check needs: the reading as it was saved, and its new neighbours. */

@@ -14,14 +14,19 @@ import {
 } from '@chageun/domain/contracts/log';
 import type { Vehicle } from '@chageun/domain/contracts/vehicles';
 import { findOdometerConflict, odometerTimeline } from '@chageun/domain/rules/odometer';
-import { latestLogDate } from '@chageun/domain/rules/sync';
+import { latestLogDate, stampAfter } from '@chageun/domain/rules/sync';
 import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
 import { ApiError, notFound } from '../common/api-error.ts';
 import { Clock } from '../common/clock.ts';
 import { PhotosService } from '../photos/photos.service.ts';
 import { VehiclesService } from '../vehicles/vehicles.service.ts';
-import { type EntryOfKind, selectEntries, selectReadingsAround } from './entry-queries.ts';
+import {
+  type EntryOfKind,
+  selectEntries,
+  selectLatestReading,
+  selectReadingsAround,
+} from './entry-queries.ts';
 import { ExpenseEntity } from './expense.entity.ts';
 import { announceCarRemoval, claimVersion, type EntryKey } from './log-versions.ts';
 import { OdometerEntryEntity } from './odometer-entry.entity.ts';
@@ -123,7 +128,7 @@ export class LogSyncService {
       const saved = await find(manager, key);
       if (!won) return saved ?? markerOf(version);
 
-      const createdAt = saved?.createdAt ?? write.createdAt ?? now.toISOString();
+      const createdAt = saved?.createdAt ?? write.createdAt ?? (await lastOfDay(manager, write, now));
       const entry = await build({ id: key.id, createdAt, editedAt: version.editedAt.toISOString() }, manager);
       const before = saved?.vehicleId === vehicle.id ? saved : undefined;
       refuseImpossible(entry, before, vehicle, now);
@@ -142,6 +147,15 @@ async function find<Kind extends EntryKind>(
   { kind, id }: { kind: Kind; id: string },
 ): Promise<EntryOfKind[Kind] | undefined> {
   return (await selectEntries(manager, kind, 'id = $1', [id]))[0];
+}
+
+async function lastOfDay(
+  manager: EntityManager,
+  { vehicleId, date }: Pick<LogEntry, 'vehicleId' | 'date'>,
+  now: Date,
+): Promise<string> {
+  const [latest] = await selectLatestReading(manager, vehicleId, date);
+  return stampAfter(latest?.date === date ? latest.createdAt : undefined, now.getTime());
 }
 
 function markerOf({ id, editedAt }: { id: string; editedAt: Date }): DeletionMarker {

@@ -17,6 +17,8 @@ export interface OdometerConflict {
 
 export const STARTING_READING_ID = 'start';
 
+const LONGEST_SLIP = 5;
+
 /** The starting reading, odometer entries and expenses with a reading, oldest first. Never empty. */
 export function odometerTimeline(
   { startOdometerKm, startOdometerDate }: OdometerStart,
@@ -61,14 +63,24 @@ export function findOdometerConflict(
   return null;
 }
 
-/** Drops a reading that is out of line while its neighbours agree: 41,000, 420,000, 42,000 is 1,000 km driven. */
+/**
+ * Drops a short run of readings that is out of line while those on both sides of it agree, so 41,000, 420,000,
+ * 42,000 is 1,000 km driven. Any other fall is a new odometer.
+ */
 export function withoutSlips<Point extends { km: number }>(timeline: readonly Point[]): Point[] {
   const kept: Point[] = [];
   timeline.forEach((reading, index) => {
-    const [before, after] = [kept.at(-1), timeline[index + 1]];
-    const slipped =
-      before && after && before.km <= after.km && (reading.km < before.km || reading.km > after.km);
-    if (!slipped) kept.push(reading);
+    const high = kept.at(-1)?.km ?? 0;
+    if (reading.km < high) {
+      const tooHigh = kept
+        .slice(-LONGEST_SLIP - 1)
+        .reverse()
+        .findIndex(({ km }) => km <= reading.km);
+      const tooLow = timeline.slice(index, index + LONGEST_SLIP + 1).findIndex(({ km }) => km >= high);
+      if (tooLow > 0 && (tooHigh < 0 || tooLow < tooHigh)) return;
+      if (tooHigh > 0) kept.length -= tooHigh;
+    }
+    kept.push(reading);
   });
   return kept;
 }

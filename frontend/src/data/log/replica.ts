@@ -24,9 +24,9 @@ export class Replica {
   constructor(private readonly storage: KeyValueStore) {}
 
   async load(): Promise<void> {
+    this.savedCursors = (await this.storage.getItem(CURSORS_KEY)) ?? 'null';
+    const keys = (await this.storage.keys()).filter((key) => key.startsWith(SHARD_PREFIX));
     try {
-      this.savedCursors = (await this.storage.getItem(CURSORS_KEY)) ?? 'null';
-      const keys = (await this.storage.keys()).filter((key) => key.startsWith(SHARD_PREFIX));
       const texts = await Promise.all(keys.map((key) => this.storage.getItem(key)));
       keys.forEach((key, index) => {
         const entries = JSON.parse(texts[index] ?? '[]') as LogEntry[];
@@ -36,6 +36,8 @@ export class Replica {
     } catch {
       // With no cursors, the next sync replaces an unreadable copy from the start.
       this.shards.clear();
+      this.savedCursors = 'null';
+      for (const key of [CURSORS_KEY, ...keys]) await this.storage.removeItem(key);
     }
   }
 
