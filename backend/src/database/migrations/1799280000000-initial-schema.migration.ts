@@ -66,6 +66,68 @@ export class InitialSchema1799280000000 implements MigrationInterface {
         "expire" bigint,
         CONSTRAINT "PK_8cb6aa4831e3e775ccf370521db" PRIMARY KEY ("key")
       );
+      CREATE TABLE "comments" (
+        "id" uuid NOT NULL,
+        "author_id" uuid,
+        "body" text NOT NULL,
+        "visibility" text NOT NULL DEFAULT 'visible',
+        "flagged_at" TIMESTAMP WITH TIME ZONE,
+        "edited" boolean NOT NULL DEFAULT false,
+        "created_at" TIMESTAMP WITH TIME ZONE NOT NULL,
+        "post_id" uuid NOT NULL,
+        "is_solution" boolean NOT NULL DEFAULT false,
+        CONSTRAINT "PK_8bf68bc960f2b69e818bdb90dcb" PRIMARY KEY ("id")
+      );
+      CREATE INDEX "comments_flagged" ON "comments"  ("flagged_at", "id") WHERE flagged_at IS NOT NULL;
+      CREATE UNIQUE INDEX "comments_one_solution" ON "comments"  ("post_id") WHERE is_solution;
+      CREATE INDEX "comments_of_author" ON "comments"  ("author_id");
+      CREATE INDEX "comments_of_post" ON "comments"  ("post_id", "created_at", "id");
+      CREATE TABLE "flags" (
+        "id" uuid NOT NULL DEFAULT gen_random_uuid(),
+        "post_id" uuid,
+        "comment_id" uuid,
+        "reporter_id" uuid NOT NULL,
+        "reason" text NOT NULL,
+        "overruled" boolean NOT NULL DEFAULT false,
+        CONSTRAINT "flags_have_one_subject" CHECK ((post_id IS NULL) <> (comment_id IS NULL)),
+        CONSTRAINT "PK_ea7e333c92a55de9e9b8d0b9afd" PRIMARY KEY ("id")
+      );
+      CREATE INDEX "flags_of_reporter" ON "flags"  ("reporter_id");
+      CREATE UNIQUE INDEX "flags_of_comment" ON "flags"  ("comment_id", "reporter_id");
+      CREATE UNIQUE INDEX "flags_of_post" ON "flags"  ("post_id", "reporter_id");
+      CREATE TABLE "blocks" (
+        "blocker_id" uuid NOT NULL,
+        "blocked_id" uuid NOT NULL,
+        CONSTRAINT "PK_806f6a5d38d031cdd868fd5e37e" PRIMARY KEY ("blocker_id", "blocked_id")
+      );
+      CREATE INDEX "blocks_of_blocked" ON "blocks"  ("blocked_id");
+      CREATE TABLE "rules_acceptances" (
+        "user_id" uuid NOT NULL,
+        "accepted_at" TIMESTAMP WITH TIME ZONE NOT NULL,
+        CONSTRAINT "PK_d98aa7177fe4e90a04a6af4c1f0" PRIMARY KEY ("user_id")
+      );
+      CREATE TABLE "posts" (
+        "id" uuid NOT NULL,
+        "author_id" uuid,
+        "body" text NOT NULL,
+        "visibility" text NOT NULL DEFAULT 'visible',
+        "flagged_at" TIMESTAMP WITH TIME ZONE,
+        "edited" boolean NOT NULL DEFAULT false,
+        "created_at" TIMESTAMP WITH TIME ZONE NOT NULL,
+        "title" text NOT NULL,
+        "model_key" text,
+        "unlisted_model" text,
+        "images" text array NOT NULL DEFAULT '{}',
+        "search_text" text NOT NULL,
+        "search_grams" integer array NOT NULL,
+        CONSTRAINT "PK_2829ac61eff60fcec60d7274b9e" PRIMARY KEY ("id")
+      );
+      CREATE INDEX "posts_search" ON "posts" USING gin ("search_grams");
+      CREATE INDEX "posts_flagged" ON "posts"  ("flagged_at", "id") WHERE flagged_at IS NOT NULL;
+      CREATE INDEX "posts_of_author" ON "posts"  ("author_id", "created_at", "id");
+      CREATE INDEX "posts_of_unlisted_model" ON "posts"  ("unlisted_model", "created_at", "id") WHERE unlisted_model IS NOT NULL;
+      CREATE INDEX "posts_of_model" ON "posts"  ("model_key", "created_at", "id") WHERE model_key IS NOT NULL;
+      CREATE INDEX "posts_feed" ON "posts"  ("created_at", "id");
       CREATE TABLE "expenses" (
         "id" uuid NOT NULL,
         "vehicle_id" uuid NOT NULL,
@@ -114,6 +176,22 @@ export class InitialSchema1799280000000 implements MigrationInterface {
         CONSTRAINT "PK_c5c1d26d2e1b7bdf4383d96573a" PRIMARY KEY ("id")
       );
       CREATE INDEX "odometer_entries_of_vehicle" ON "odometer_entries"  ("vehicle_id", "date", "created_at", "id");
+      CREATE TABLE "lookup_reports" (
+        "id" uuid NOT NULL DEFAULT gen_random_uuid(),
+        "sender_id" uuid NOT NULL,
+        "plate" text NOT NULL,
+        "returned_model" text NOT NULL,
+        "correct_model" text NOT NULL,
+        "note" text NOT NULL,
+        "image_url" text,
+        "status" text NOT NULL DEFAULT 'open',
+        "reason" text,
+        "created_at" TIMESTAMP WITH TIME ZONE NOT NULL,
+        CONSTRAINT "PK_0c1d60f1fe6045d3db48703c41e" PRIMARY KEY ("id")
+      );
+      CREATE INDEX "lookup_reports_of_sender" ON "lookup_reports"  ("sender_id");
+      CREATE INDEX "lookup_reports_by_time" ON "lookup_reports"  ("created_at", "id");
+      CREATE UNIQUE INDEX "lookup_reports_one_open" ON "lookup_reports"  ("sender_id", "plate") WHERE status = 'open';
       CREATE TABLE "service_items" (
         "id" uuid NOT NULL DEFAULT gen_random_uuid(),
         "model_key" text NOT NULL,
@@ -144,6 +222,46 @@ export class InitialSchema1799280000000 implements MigrationInterface {
         "last_service" text NOT NULL,
         CONSTRAINT "PK_cfabcd708541a326a81e4853b89" PRIMARY KEY ("vehicle_id", "key", "last_service")
       );
+      CREATE TABLE "notifications" (
+        "id" uuid NOT NULL,
+        "position" BIGSERIAL NOT NULL,
+        "user_id" uuid NOT NULL,
+        "kind" text NOT NULL,
+        "link" text NOT NULL,
+        "text" jsonb NOT NULL,
+        "read" boolean NOT NULL DEFAULT false,
+        "created_at" TIMESTAMP WITH TIME ZONE NOT NULL,
+        CONSTRAINT "PK_6a72c3c0f683f6462415e653c3a" PRIMARY KEY ("id")
+      );
+      CREATE INDEX "notifications_by_age" ON "notifications"  ("created_at");
+      CREATE INDEX "notifications_unread" ON "notifications"  ("user_id", "link") WHERE NOT read;
+      CREATE INDEX "notifications_of_user" ON "notifications"  ("user_id", "position");
+      CREATE TABLE "muted_notifications" (
+        "user_id" uuid NOT NULL,
+        "kind" text NOT NULL,
+        CONSTRAINT "PK_4e3d2fb8d590d00d032908fa9e7" PRIMARY KEY ("user_id", "kind")
+      );
+      CREATE TABLE "push_devices" (
+        "token" text NOT NULL,
+        "user_id" uuid NOT NULL,
+        "session_id" uuid NOT NULL,
+        CONSTRAINT "PK_f847e055cb2f1c758694dd9b480" PRIMARY KEY ("token")
+      );
+      CREATE INDEX "push_devices_of_user" ON "push_devices"  ("user_id");
+      CREATE INDEX "push_devices_of_session" ON "push_devices"  ("session_id");
+      CREATE TABLE "push_deliveries" (
+        "id" BIGSERIAL NOT NULL,
+        "notification_id" uuid NOT NULL,
+        "token" text NOT NULL,
+        "receipt_id" text,
+        "attempts" integer NOT NULL DEFAULT '0',
+        "due_at" TIMESTAMP WITH TIME ZONE NOT NULL,
+        "created_at" TIMESTAMP WITH TIME ZONE NOT NULL,
+        CONSTRAINT "PK_5ce22daf7289b2e540fbe06f38e" PRIMARY KEY ("id")
+      );
+      CREATE INDEX "push_deliveries_of_notification" ON "push_deliveries"  ("notification_id");
+      CREATE INDEX "push_deliveries_of_device" ON "push_deliveries"  ("token");
+      CREATE INDEX "push_deliveries_due" ON "push_deliveries"  ("due_at");
       CREATE TABLE "photos" (
         "id" uuid NOT NULL,
         "sender_id" uuid,
@@ -208,6 +326,24 @@ export class InitialSchema1799280000000 implements MigrationInterface {
       CREATE UNIQUE INDEX "vehicles_one_active_plate" ON "vehicles"  ("owner_id", "plate") WHERE status = 'active';
       ALTER TABLE "sessions" ADD CONSTRAINT "FK_085d540d9f418cfbdc7bd55bb19"
         FOREIGN KEY ("user_id") REFERENCES "users"("id") ON DELETE CASCADE ON UPDATE NO ACTION;
+      ALTER TABLE "comments" ADD CONSTRAINT "FK_e6d38899c31997c45d128a8973b"
+        FOREIGN KEY ("author_id") REFERENCES "users"("id") ON DELETE SET NULL ON UPDATE NO ACTION;
+      ALTER TABLE "comments" ADD CONSTRAINT "FK_259bf9825d9d198608d1b46b0b5"
+        FOREIGN KEY ("post_id") REFERENCES "posts"("id") ON DELETE CASCADE ON UPDATE NO ACTION;
+      ALTER TABLE "flags" ADD CONSTRAINT "FK_bf4bf0e8f2e15a2793a541fa573"
+        FOREIGN KEY ("post_id") REFERENCES "posts"("id") ON DELETE CASCADE ON UPDATE NO ACTION;
+      ALTER TABLE "flags" ADD CONSTRAINT "FK_bb192feedb10393d7500f087af6"
+        FOREIGN KEY ("comment_id") REFERENCES "comments"("id") ON DELETE CASCADE ON UPDATE NO ACTION;
+      ALTER TABLE "flags" ADD CONSTRAINT "FK_ce92844f056ed4cae9e92f436fa"
+        FOREIGN KEY ("reporter_id") REFERENCES "users"("id") ON DELETE CASCADE ON UPDATE NO ACTION;
+      ALTER TABLE "blocks" ADD CONSTRAINT "FK_74f530c6fbffc357047b263818d"
+        FOREIGN KEY ("blocker_id") REFERENCES "users"("id") ON DELETE CASCADE ON UPDATE NO ACTION;
+      ALTER TABLE "blocks" ADD CONSTRAINT "FK_8aa6c887bed61ad10829450f2f0"
+        FOREIGN KEY ("blocked_id") REFERENCES "users"("id") ON DELETE CASCADE ON UPDATE NO ACTION;
+      ALTER TABLE "rules_acceptances" ADD CONSTRAINT "FK_d98aa7177fe4e90a04a6af4c1f0"
+        FOREIGN KEY ("user_id") REFERENCES "users"("id") ON DELETE CASCADE ON UPDATE NO ACTION;
+      ALTER TABLE "posts" ADD CONSTRAINT "FK_312c63be865c81b922e39c2475e"
+        FOREIGN KEY ("author_id") REFERENCES "users"("id") ON DELETE SET NULL ON UPDATE NO ACTION;
       ALTER TABLE "expenses" ADD CONSTRAINT "FK_5fc8d9c2e4f6105eb9ccbae8f38"
         FOREIGN KEY ("vehicle_id") REFERENCES "vehicles"("id") ON DELETE CASCADE ON UPDATE NO ACTION;
       ALTER TABLE "log_versions" ADD CONSTRAINT "FK_037487668b73d7633f3191aa40e"
@@ -216,12 +352,26 @@ export class InitialSchema1799280000000 implements MigrationInterface {
         FOREIGN KEY ("owner_id") REFERENCES "users"("id") ON DELETE CASCADE ON UPDATE NO ACTION;
       ALTER TABLE "odometer_entries" ADD CONSTRAINT "FK_4069e69b1c593dbd5c66f6aa2d9"
         FOREIGN KEY ("vehicle_id") REFERENCES "vehicles"("id") ON DELETE CASCADE ON UPDATE NO ACTION;
+      ALTER TABLE "lookup_reports" ADD CONSTRAINT "FK_a18241f0a3594b47a937de1f271"
+        FOREIGN KEY ("sender_id") REFERENCES "users"("id") ON DELETE CASCADE ON UPDATE NO ACTION;
       ALTER TABLE "service_items" ADD CONSTRAINT "FK_cbe73afccbeeec3148fab227126"
         FOREIGN KEY ("model_key") REFERENCES "models"("key") ON DELETE NO ACTION ON UPDATE NO ACTION;
       ALTER TABLE "service_marks" ADD CONSTRAINT "FK_5b595e4e18465deadae496bbe65"
         FOREIGN KEY ("vehicle_id") REFERENCES "vehicles"("id") ON DELETE CASCADE ON UPDATE NO ACTION;
       ALTER TABLE "service_reminders" ADD CONSTRAINT "FK_281a52e31804f9922b4ddc79d58"
         FOREIGN KEY ("vehicle_id") REFERENCES "vehicles"("id") ON DELETE CASCADE ON UPDATE NO ACTION;
+      ALTER TABLE "notifications" ADD CONSTRAINT "FK_9a8a82462cab47c73d25f49261f"
+        FOREIGN KEY ("user_id") REFERENCES "users"("id") ON DELETE CASCADE ON UPDATE NO ACTION;
+      ALTER TABLE "muted_notifications" ADD CONSTRAINT "FK_5570edc6fd0645418edcd51e1ce"
+        FOREIGN KEY ("user_id") REFERENCES "users"("id") ON DELETE CASCADE ON UPDATE NO ACTION;
+      ALTER TABLE "push_devices" ADD CONSTRAINT "FK_80fd9275e4f18bf43e5b7008a19"
+        FOREIGN KEY ("user_id") REFERENCES "users"("id") ON DELETE CASCADE ON UPDATE NO ACTION;
+      ALTER TABLE "push_devices" ADD CONSTRAINT "FK_e81e2c10439c101954632b4e659"
+        FOREIGN KEY ("session_id") REFERENCES "sessions"("id") ON DELETE CASCADE ON UPDATE NO ACTION;
+      ALTER TABLE "push_deliveries" ADD CONSTRAINT "FK_f3d2045af28957113a714e49f94"
+        FOREIGN KEY ("notification_id") REFERENCES "notifications"("id") ON DELETE CASCADE ON UPDATE NO ACTION;
+      ALTER TABLE "push_deliveries" ADD CONSTRAINT "FK_940e68602a0530ff1faa956f245"
+        FOREIGN KEY ("token") REFERENCES "push_devices"("token") ON DELETE CASCADE ON UPDATE NO ACTION;
       ALTER TABLE "photos" ADD CONSTRAINT "FK_4eb35042dcef62612b21463fb7a"
         FOREIGN KEY ("sender_id") REFERENCES "users"("id") ON DELETE SET NULL ON UPDATE NO ACTION;
       ALTER TABLE "value_estimates" ADD CONSTRAINT "FK_3148714e055e06339851c1c01a7"
@@ -234,10 +384,11 @@ export class InitialSchema1799280000000 implements MigrationInterface {
   async down(runner: QueryRunner): Promise<void> {
     await runner.query(`
       DROP TABLE
-        "expenses", "log_counters", "log_versions", "models", "odometer_entries",
-        "photos", "rate_limits", "sales", "service_items", "service_marks", "service_reminders",
-        "sessions", "sign_in_codes", "spec_records", "users", "value_estimates",
-        "vehicles";
+        "blocks", "comments", "expenses", "flags", "log_counters", "log_versions",
+        "lookup_reports", "models", "muted_notifications", "notifications", "odometer_entries",
+        "photos", "posts", "push_deliveries", "push_devices", "rate_limits", "rules_acceptances",
+        "sales", "service_items", "service_marks", "service_reminders", "sessions",
+        "sign_in_codes", "spec_records", "users", "value_estimates", "vehicles";
     `);
   }
 }
