@@ -1,16 +1,14 @@
-import { isExpense, type LogEntry } from '@chageun/domain/contracts/log';
-import { totalKrw } from '@chageun/domain/rules/spending';
-import { FlashList, type ListRenderItem } from '@shopify/flash-list';
-import { useCallback, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import type { LogEntry } from '@chageun/domain/contracts/log';
+import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import { useCallback, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, View } from 'react-native';
 import { useLogStatus } from '../../hooks/log/useLogStatus';
 import { FLOATING_BUTTON_CLEARANCE } from '../../theme/sizes';
 import { usePalette } from '../../theme/usePalette';
-import { formatWon } from '../../utils/format';
 import { openEntry, type LogRow } from '../../utils/logRows';
-import { dayTitle } from '../../utils/periodWords';
-import { DayBand, SectionTitle, Text } from '../kit';
+import { SectionTitle, Text } from '../kit';
+import { PinnedDayBand, SpendingDayBand, type PinBand } from './DayBands';
 import { EntryRow } from './EntryRow';
 import { SyncNotices } from './SyncNotices';
 
@@ -36,7 +34,8 @@ export function EntryList({ rows, remarkOn, children, empty, footer }: EntryList
   const palette = usePalette();
   const { unsent, refresh } = useLogStatus();
   const [refreshing, setRefreshing] = useState(false);
-  const bands = useMemo(() => rows.flatMap(({ type }, index) => (type === 'day' ? index : [])), [rows]);
+  const list = useRef<FlashListRef<LogRow>>(null);
+  const pinBand = useRef<PinBand>(null);
 
   const renderRow = useCallback<ListRenderItem<LogRow>>(
     ({ item: row }) => {
@@ -46,10 +45,7 @@ export function EntryList({ rows, remarkOn, children, empty, footer }: EntryList
             <SectionTitle title={t('log.search.otherDates')} />
           </View>
         );
-      if (row.type === 'day') {
-        const spent = totalKrw(row.entries.filter(isExpense));
-        return <DayBand title={dayTitle(row.date)} badge={spent > 0 ? formatWon(spent) : undefined} />;
-      }
+      if (row.type === 'day') return <SpendingDayBand day={row.day} />;
       const write = unsent.get(row.key);
       return (
         <EntryRow
@@ -63,53 +59,62 @@ export function EntryList({ rows, remarkOn, children, empty, footer }: EntryList
     [t, unsent, remarkOn],
   );
 
+  const followScroll = (offset: number): void => {
+    const pastCards = offset > (list.current?.getFirstItemOffset() ?? 0);
+    pinBand.current?.(pastCards ? (list.current?.getFirstVisibleIndex() ?? -1) : -1);
+  };
+
   const pull = (): void => {
     setRefreshing(true);
     void refresh().then(() => setRefreshing(false));
   };
 
   return (
-    <FlashList
-      testID="log-entries"
-      data={rows}
-      renderItem={renderRow}
-      keyExtractor={keyOf}
-      getItemType={typeOf}
-      stickyHeaderIndices={bands}
-      maintainVisibleContentPosition={FREE_POSITION}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      refreshControl={
-        <RefreshControl
-          refreshing={refreshing}
-          onRefresh={pull}
-          tintColor={palette.primary}
-          colors={[palette.primary]}
-          progressBackgroundColor={palette.card}
-        />
-      }
-      ListHeaderComponent={
-        <View className="gap-3 p-3">
-          <SyncNotices />
-          {children}
-        </View>
-      }
-      ListEmptyComponent={
-        empty === undefined ? (
-          <View className="p-4">
-            <Text colour="muted" align="center">
-              {t('log.empty.period')}
-            </Text>
+    <View className="flex-1">
+      <FlashList
+        testID="log-entries"
+        data={rows}
+        renderItem={renderRow}
+        keyExtractor={keyOf}
+        getItemType={typeOf}
+        onScroll={({ nativeEvent }) => followScroll(nativeEvent.contentOffset.y)}
+        scrollEventThrottle={16}
+        maintainVisibleContentPosition={FREE_POSITION}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        refreshControl={
+          <RefreshControl
+            refreshing={refreshing}
+            onRefresh={pull}
+            tintColor={palette.primary}
+            colors={[palette.primary]}
+            progressBackgroundColor={palette.card}
+          />
+        }
+        ListHeaderComponent={
+          <View className="gap-3 p-3">
+            <SyncNotices />
+            {children}
           </View>
-        ) : (
-          empty
-        )
-      }
-      ListFooterComponent={
-        <View className="items-center gap-1 px-3 pt-3" style={{ paddingBottom: FLOATING_BUTTON_CLEARANCE }}>
-          {footer}
-        </View>
-      }
-    />
+        }
+        ListEmptyComponent={
+          empty === undefined ? (
+            <View className="p-4">
+              <Text colour="muted" align="center">
+                {t('log.empty.period')}
+              </Text>
+            </View>
+          ) : (
+            empty
+          )
+        }
+        ListFooterComponent={
+          <View className="items-center gap-1 px-3 pt-3" style={{ paddingBottom: FLOATING_BUTTON_CLEARANCE }}>
+            {footer}
+          </View>
+        }
+      />
+      <PinnedDayBand ref={pinBand} rows={rows} />
+    </View>
   );
 }
