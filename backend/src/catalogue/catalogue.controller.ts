@@ -28,7 +28,7 @@ export class CatalogueController {
     @Input() { query }: InputOf<typeof catalogueRoutes.lookUp>,
   ): Promise<SpecRecord> {
     await this.rateLimits.consume(PLATE_LOOKUPS, caller.id);
-    const [record] = await this.catalogue.findSpecs([query.plate]);
+    const record = await this.catalogue.findSpec(query.plate);
     if (!record) throw notFound('plate');
     return record;
   }

@@ -34,11 +34,12 @@ export class CatalogueService {
     return { maker, model: listed?.key === model ? listed.name : model, modelKey: listed?.key ?? null };
   }
 
-  async findSpecs(plates: string[], manager = this.database.manager): Promise<SpecRecord[]> {
-    return manager.query<SpecRecord[]>(
-      `SELECT car.plate, ${CAR_SPEC} FROM spec_records car ${WITH_MODEL} WHERE car.plate = ANY($1)`,
-      [plates],
+  async findSpec(plate: string): Promise<SpecRecord | null> {
+    const [record] = await this.database.query<SpecRecord[]>(
+      `SELECT car.plate, ${CAR_SPEC} FROM spec_records car ${WITH_MODEL} WHERE car.plate = $1`,
+      [plate],
     );
+    return record ?? null;
   }
 
   /** Replaces the whole record, so that nothing of the wrong car stays in it. */

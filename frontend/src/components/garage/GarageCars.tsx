@@ -8,6 +8,7 @@ import { useLocale } from '../../i18n';
 import { carAddress } from '../../utils/carLinks';
 import { dotted } from '../../utils/format';
 import { Button, Card, CarDrawing, ListRow, SectionTitle, Text } from '../kit';
+import { OpenReports } from '../reports/OpenReports';
 import { CarCard } from './CarCard';
 
 function EmptyGarage(): ReactElement {
@@ -38,6 +39,7 @@ export function GarageCars({ cars }: { cars: readonly Vehicle[] }): ReactElement
   return (
     <>
       {cars.map((car) => car.status === 'active' && <CarCard key={car.id} vehicle={car} />)}
+      <OpenReports />
       {cars.length > 1 && (
         <Card style={styles.rows}>
           <ListRow

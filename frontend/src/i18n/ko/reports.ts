@@ -1,4 +1,40 @@
 import type { reports as english } from '../en/reports';
 import type { Korean } from '../words';
 
-export const reports: Korean<typeof english> = {};
+export const reports: Korean<typeof english> = {
+  title: '차량 정보 신고',
+  returned: '조회된 모델',
+  nothingFound: '조회 결과 없음',
+  correct: '실제 모델',
+  question: '실제로는 어떤 차인가요?',
+  note: '메모 (선택)',
+  noteExample: '연식, 연료, 트림을 적어 주시면 더 빨리 고칠 수 있어요.',
+  photo: '자동차등록증 사진 (선택)',
+  coverDetails: '이름과 주소는 가리고 찍어 주세요. 사진은 담당 정비사만 보고, 처리가 끝나면 바로 지워요.',
+  send: '신고 보내기',
+  sent: '신고를 보냈어요. 확인하고 알려 드릴게요.',
+  one: '신고 내용',
+  row: '{{plate}} 정보 신고',
+  status: { open: '확인 중', fixed: '수정 완료', rejected: '반려' },
+  outcome: {
+    open: '정비사가 확인한 뒤 결과를 알려 드려요.',
+    fixed: '이제 이 번호로 아래 차량이 조회돼요.',
+    rejected: '차량 정보를 바꾸지 않았어요',
+  },
+  staff: {
+    title: '차량 정보 신고',
+    open: '대기 {{waiting}}',
+    closed: '완료',
+    empty: { open: '기다리는 신고가 없어요.', closed: '아직 처리한 신고가 없어요.' },
+    choose: '확인할 신고를 골라 주세요.',
+    current: '지금 등록된 정보',
+    corrected: '바로잡을 정보',
+    fix: '정보 수정하기',
+    fixed: '정보를 수정하고 차주에게 알렸어요.',
+    reject: '반려',
+    rejectTitle: '신고 반려하기',
+    reason: '차주에게 보낼 사유',
+    rejected: '신고를 반려하고 차주에게 알렸어요.',
+  },
+  errors: { report_closed: '이미 처리된 신고예요.' },
+};
