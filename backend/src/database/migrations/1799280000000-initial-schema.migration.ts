@@ -233,8 +233,9 @@ export class InitialSchema1799280000000 implements MigrationInterface {
         "created_at" TIMESTAMP WITH TIME ZONE NOT NULL,
         CONSTRAINT "PK_6a72c3c0f683f6462415e653c3a" PRIMARY KEY ("id")
       );
+      CREATE INDEX "notifications_by_subject" ON "notifications"  ("link");
       CREATE INDEX "notifications_by_age" ON "notifications"  ("created_at");
-      CREATE INDEX "notifications_unread" ON "notifications"  ("user_id", "link") WHERE NOT read;
+      CREATE INDEX "notifications_unread" ON "notifications"  ("user_id") WHERE NOT read;
       CREATE INDEX "notifications_of_user" ON "notifications"  ("user_id", "position");
       CREATE TABLE "muted_notifications" (
         "user_id" uuid NOT NULL,
@@ -275,6 +276,71 @@ export class InitialSchema1799280000000 implements MigrationInterface {
       CREATE INDEX "photos_of_holder" ON "photos"  ("holder_id");
       CREATE INDEX "photos_of_vehicle" ON "photos"  ("vehicle_id");
       CREATE INDEX "photos_to_sweep" ON "photos"  ("remove_at") WHERE remove_at IS NOT NULL;
+      CREATE TABLE "question_messages" (
+        "question_id" uuid NOT NULL,
+        "id" uuid NOT NULL,
+        "position" integer NOT NULL,
+        "author_id" uuid,
+        "author_role" text NOT NULL,
+        "body" text NOT NULL,
+        "images" text array NOT NULL,
+        "urgency" text,
+        "cause" text,
+        "service_items" jsonb NOT NULL DEFAULT '[]',
+        "helpful" boolean NOT NULL DEFAULT false,
+        "at" TIMESTAMP WITH TIME ZONE NOT NULL,
+        CONSTRAINT "PK_94dfb275eb3a7d46d128ffd64fa" PRIMARY KEY ("question_id", "id")
+      );
+      CREATE INDEX "question_messages_of_author" ON "question_messages"  ("author_id");
+      CREATE TABLE "questions" (
+        "id" uuid NOT NULL,
+        "owner_id" uuid NOT NULL,
+        "vehicle_id" uuid NOT NULL,
+        "category" text NOT NULL,
+        "body" text NOT NULL,
+        "images" text array NOT NULL,
+        "occasions" text array NOT NULL,
+        "onset" text,
+        "lamps" text array NOT NULL,
+        "danger_signs" text array NOT NULL,
+        "car" jsonb NOT NULL,
+        "mileage_km" integer NOT NULL,
+        "recent_work" jsonb,
+        "status" text NOT NULL,
+        "urgency" text,
+        "cause" text,
+        "resolution" text,
+        "closed_by" text,
+        "unread" boolean NOT NULL DEFAULT false,
+        "claimed_by" uuid,
+        "claimed_until" TIMESTAMP WITH TIME ZONE,
+        "answered_by" uuid,
+        "first_answered_at" TIMESTAMP WITH TIME ZONE,
+        "waiting_since" TIMESTAMP WITH TIME ZONE NOT NULL,
+        "queued_at" TIMESTAMP WITH TIME ZONE NOT NULL,
+        "search_text" text NOT NULL,
+        "search_grams" integer array NOT NULL,
+        "created_at" TIMESTAMP WITH TIME ZONE NOT NULL,
+        "updated_at" TIMESTAMP WITH TIME ZONE NOT NULL,
+        CONSTRAINT "PK_08a6d4b0f49ff300bf3a0ca60ac" PRIMARY KEY ("id")
+      );
+      CREATE INDEX "questions_of_vehicle" ON "questions"  ("vehicle_id");
+      CREATE INDEX "questions_first_answered" ON "questions"  ("first_answered_at");
+      CREATE INDEX "questions_search" ON "questions" USING gin ("search_grams");
+      CREATE INDEX "questions_answered_by" ON "questions"  ("answered_by", "status");
+      CREATE INDEX "questions_claimed_by" ON "questions"  ("claimed_by", "status");
+      CREATE INDEX "questions_done" ON "questions"  ("updated_at", "id") WHERE status <> 'open';
+      CREATE INDEX "questions_waiting" ON "questions"  ("queued_at", "id") WHERE status = 'open';
+      CREATE INDEX "questions_of_owner" ON "questions"  ("owner_id", "updated_at", "id");
+      CREATE TABLE "saved_replies" (
+        "id" uuid NOT NULL,
+        "engineer_id" uuid NOT NULL,
+        "body" text NOT NULL,
+        "urgency" text,
+        "cause" text NOT NULL,
+        CONSTRAINT "PK_55af264beda24a4a6daa7f35fe9" PRIMARY KEY ("id")
+      );
+      CREATE INDEX "saved_replies_of_engineer" ON "saved_replies"  ("engineer_id");
       CREATE TABLE "sales" (
         "id" text NOT NULL,
         "model_key" text NOT NULL,
@@ -374,6 +440,20 @@ export class InitialSchema1799280000000 implements MigrationInterface {
         FOREIGN KEY ("token") REFERENCES "push_devices"("token") ON DELETE CASCADE ON UPDATE NO ACTION;
       ALTER TABLE "photos" ADD CONSTRAINT "FK_4eb35042dcef62612b21463fb7a"
         FOREIGN KEY ("sender_id") REFERENCES "users"("id") ON DELETE SET NULL ON UPDATE NO ACTION;
+      ALTER TABLE "question_messages" ADD CONSTRAINT "FK_ce3aaba03f11a9478d807527ee2"
+        FOREIGN KEY ("question_id") REFERENCES "questions"("id") ON DELETE CASCADE ON UPDATE NO ACTION;
+      ALTER TABLE "question_messages" ADD CONSTRAINT "FK_ac1f57da7f4e5f2726544bbc2d1"
+        FOREIGN KEY ("author_id") REFERENCES "users"("id") ON DELETE SET NULL ON UPDATE NO ACTION;
+      ALTER TABLE "questions" ADD CONSTRAINT "FK_996c419e80f925ac7c718bd7fcf"
+        FOREIGN KEY ("owner_id") REFERENCES "users"("id") ON DELETE CASCADE ON UPDATE NO ACTION;
+      ALTER TABLE "questions" ADD CONSTRAINT "FK_89cce66db653d7422d75f5d3208"
+        FOREIGN KEY ("vehicle_id") REFERENCES "vehicles"("id") ON DELETE CASCADE ON UPDATE NO ACTION;
+      ALTER TABLE "questions" ADD CONSTRAINT "FK_3be17f0508bc9dc0bdbf0961881"
+        FOREIGN KEY ("claimed_by") REFERENCES "users"("id") ON DELETE SET NULL ON UPDATE NO ACTION;
+      ALTER TABLE "questions" ADD CONSTRAINT "FK_ff9ee0feee449c25be21ec38298"
+        FOREIGN KEY ("answered_by") REFERENCES "users"("id") ON DELETE SET NULL ON UPDATE NO ACTION;
+      ALTER TABLE "saved_replies" ADD CONSTRAINT "FK_bac4d385692224558ce28fbcb43"
+        FOREIGN KEY ("engineer_id") REFERENCES "users"("id") ON DELETE CASCADE ON UPDATE NO ACTION;
       ALTER TABLE "value_estimates" ADD CONSTRAINT "FK_3148714e055e06339851c1c01a7"
         FOREIGN KEY ("vehicle_id") REFERENCES "vehicles"("id") ON DELETE CASCADE ON UPDATE NO ACTION;
       ALTER TABLE "vehicles" ADD CONSTRAINT "FK_490a6fd6eb12a0a64e87b534dd9"
@@ -386,9 +466,10 @@ export class InitialSchema1799280000000 implements MigrationInterface {
       DROP TABLE
         "blocks", "comments", "expenses", "flags", "log_counters", "log_versions",
         "lookup_reports", "models", "muted_notifications", "notifications", "odometer_entries",
-        "photos", "posts", "push_deliveries", "push_devices", "rate_limits", "rules_acceptances",
-        "sales", "service_items", "service_marks", "service_reminders", "sessions",
-        "sign_in_codes", "spec_records", "users", "value_estimates", "vehicles";
+        "photos", "posts", "push_deliveries", "push_devices", "question_messages",
+        "questions", "rate_limits", "rules_acceptances", "sales", "saved_replies",
+        "service_items", "service_marks", "service_reminders", "sessions", "sign_in_codes",
+        "spec_records", "users", "value_estimates", "vehicles";
     `);
   }
 }
