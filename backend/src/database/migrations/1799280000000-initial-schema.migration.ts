@@ -149,6 +149,7 @@ export class InitialSchema1799280000000 implements MigrationInterface {
         CONSTRAINT "PK_94c3ceb17e3140abc9282c20610" PRIMARY KEY ("id")
       );
       CREATE INDEX "expenses_by_receipt" ON "expenses"  ("receipt_image_url") WHERE receipt_image_url IS NOT NULL;
+      CREATE INDEX "expenses_with_services" ON "expenses"  ("vehicle_id") WHERE service_item_ids <> '{}';
       CREATE INDEX "expenses_of_vehicle" ON "expenses"  ("vehicle_id", "date", "created_at", "id");
       CREATE TABLE "log_versions" (
         "id" uuid NOT NULL,
@@ -233,9 +234,8 @@ export class InitialSchema1799280000000 implements MigrationInterface {
         "created_at" TIMESTAMP WITH TIME ZONE NOT NULL,
         CONSTRAINT "PK_6a72c3c0f683f6462415e653c3a" PRIMARY KEY ("id")
       );
-      CREATE INDEX "notifications_by_subject" ON "notifications"  ("link");
       CREATE INDEX "notifications_by_age" ON "notifications"  ("created_at");
-      CREATE INDEX "notifications_unread" ON "notifications"  ("user_id") WHERE NOT read;
+      CREATE INDEX "notifications_unread" ON "notifications"  ("user_id", "link") WHERE NOT read;
       CREATE INDEX "notifications_of_user" ON "notifications"  ("user_id", "position");
       CREATE TABLE "muted_notifications" (
         "user_id" uuid NOT NULL,
