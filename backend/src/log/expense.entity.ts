@@ -3,6 +3,7 @@ import { Column, Entity, ForeignKey, Index, PrimaryColumn } from 'typeorm';
 
 @Entity('expenses')
 @Index('expenses_of_vehicle', ['vehicleId', 'date', 'createdAt', 'id'])
+@Index('expenses_with_services', ['vehicleId'], { where: `service_item_ids <> '{}'` })
 export class ExpenseEntity {
   /** Made by the device, so that sending an expense twice saves it once. */
   @PrimaryColumn('uuid')

@@ -17,6 +17,8 @@ import {
 
 type Car = OdometerStart & { id: string };
 
+const IS_SERVICE = `service_item_ids <> '{}'`;
+
 export interface CarHistory {
   timeline: Reading[];
   /** The expenses that name service items, oldest first. */
@@ -39,7 +41,7 @@ export class LogService {
     );
     for (const reading of await selectReadings(manager, ids))
       found.get(reading.vehicleId)?.readings.push(reading);
-    const serviced = `vehicle_id = ANY($1) AND service_item_ids <> '{}' ${OLDEST_FIRST}`;
+    const serviced = `vehicle_id = ANY($1) AND ${IS_SERVICE} ${OLDEST_FIRST}`;
     for (const expense of await selectEntries(manager, 'expense', serviced, [ids]))
       found.get(expense.vehicleId)?.services.push(expense);
     return new Map(
@@ -48,6 +50,15 @@ export class LogService {
         { timeline: odometerTimeline(car, [], readings), services },
       ]),
     );
+  }
+
+  /** Every service item that a car's log names. */
+  async serviceItemIds(vehicleId: string): Promise<string[]> {
+    const rows = await this.database.query<{ id: string }[]>(
+      `SELECT DISTINCT unnest(service_item_ids) AS id FROM expenses WHERE vehicle_id = $1 AND ${IS_SERVICE}`,
+      [vehicleId],
+    );
+    return rows.map(({ id }) => id);
   }
 
   /** Maintenance and repairs, newest first. */
