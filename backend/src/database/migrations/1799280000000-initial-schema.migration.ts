@@ -277,8 +277,8 @@ export class InitialSchema1799280000000 implements MigrationInterface {
       CREATE INDEX "photos_of_vehicle" ON "photos"  ("vehicle_id");
       CREATE INDEX "photos_to_sweep" ON "photos"  ("remove_at") WHERE remove_at IS NOT NULL;
       CREATE TABLE "question_messages" (
-        "question_id" uuid NOT NULL,
         "id" uuid NOT NULL,
+        "question_id" uuid NOT NULL,
         "position" integer NOT NULL,
         "author_id" uuid,
         "author_role" text NOT NULL,
@@ -289,9 +289,10 @@ export class InitialSchema1799280000000 implements MigrationInterface {
         "service_items" jsonb NOT NULL DEFAULT '[]',
         "helpful" boolean NOT NULL DEFAULT false,
         "at" TIMESTAMP WITH TIME ZONE NOT NULL,
-        CONSTRAINT "PK_94dfb275eb3a7d46d128ffd64fa" PRIMARY KEY ("question_id", "id")
+        CONSTRAINT "PK_a993404cbf1ce5331b05ccbb86f" PRIMARY KEY ("id")
       );
       CREATE INDEX "question_messages_of_author" ON "question_messages"  ("author_id");
+      CREATE UNIQUE INDEX "question_messages_in_order" ON "question_messages"  ("question_id", "position");
       CREATE TABLE "questions" (
         "id" uuid NOT NULL,
         "owner_id" uuid NOT NULL,
