@@ -78,7 +78,7 @@ export class PushOutbox {
     try {
       while ((await batch()) === BATCH);
     } catch (error) {
-      this.log.warn(error);
+      this.log.warn(`Pushes are delayed: ${String(error)}`);
     }
   }
 
@@ -141,6 +141,10 @@ export class PushOutbox {
     await deliveries.update({ id: In(again) }, { receiptId: null, dueAt: this.clock.now() });
     await this.settle(results);
     return due.length;
+  }
+
+  private nextReceiptCheck(): Date {
+    return dayjs(this.clock.now()).add(RECEIPT_WAIT_MINUTES, 'minute').toDate();
   }
 
   private async settle(results: (Delivery & { outcome?: PushReceipt | 'accepted' })[]): Promise<void> {
