@@ -1,1 +1,4 @@
-export const thread = {};
+export const thread = {
+  addPhoto: 'Attach a photo',
+  photosNotSent: 'A photo did not upload. Retry it or remove it.',
+};

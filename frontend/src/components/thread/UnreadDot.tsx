@@ -1,0 +1,17 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { usePalette } from '../../theme/usePalette';
+
+export function UnreadDot(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={t('notifications.unread')}
+      className="h-2.5 w-2.5 rounded-full"
+      style={{ backgroundColor: usePalette().primary }}
+    />
+  );
+}
