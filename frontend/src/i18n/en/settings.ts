@@ -18,7 +18,6 @@ export const settings = {
   noMailApp: 'No mail app opened. Please write to {{email}}.',
   profile: {
     title: 'Profile',
-    edit: 'Edit profile',
     nameHint: 'Engineers, shops and other owners see this name.',
     district: 'District',
     districtExample: 'Gangnam-gu',
@@ -37,7 +36,10 @@ export const settings = {
     replaces: '{{current}} will no longer sign in to this account.',
     confirm: 'Confirm',
   },
-  notifications: { title: 'Notifications' },
+  notifications: {
+    title: 'Notifications',
+    stillListed: 'A kind that is off sends no push, but still appears under the bell.',
+  },
   signOut: {
     here: 'Sign out',
     everywhere: 'Sign out everywhere',
@@ -73,6 +75,7 @@ export const settings = {
     confirmMessage: "Your records can't be brought back afterwards.",
     confirm: 'Delete for good',
     keep: 'Keep account',
+    start: 'Delete my account',
     done: 'Your account has been deleted.',
   },
 };

@@ -21,7 +21,6 @@ export const settings: Korean<typeof english> = {
   noMailApp: '메일 앱을 열지 못했어요. {{email}} 주소로 보내 주세요.',
   profile: {
     title: '프로필',
-    edit: '프로필 수정',
     nameHint: '정비사와 정비소, 다른 차주에게 보이는 이름이에요.',
     district: '우리 동네',
     districtExample: '강남구',
@@ -40,7 +39,10 @@ export const settings: Korean<typeof english> = {
     replaces: '바꾸고 나면 지금 정보({{current}})로는 이 계정에 로그인할 수 없어요.',
     confirm: '인증하기',
   },
-  notifications: { title: '알림 설정' },
+  notifications: {
+    title: '알림 설정',
+    stillListed: '끈 알림은 푸시로 오지 않지만, 알림 목록에서는 볼 수 있어요.',
+  },
   signOut: {
     here: '로그아웃',
     everywhere: '모든 기기에서 로그아웃',
@@ -73,6 +75,7 @@ export const settings: Korean<typeof english> = {
     confirmMessage: '삭제한 기록은 되살릴 수 없어요.',
     confirm: '영구 삭제하기',
     keep: '계정 유지하기',
+    start: '계정 삭제하기',
     done: '계정을 삭제했어요.',
   },
 };
