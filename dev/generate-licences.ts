@@ -1,4 +1,4 @@
-// npm run build:web && npm run licences
+// npm run check:release && npm run licences
 // Lists what the app ships for its Licences screen: its fonts, its own dependencies, and
 // whatever else the source maps show in the bundle.
 import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
@@ -17,7 +17,7 @@ interface Work {
 }
 
 const ROOT = resolve(import.meta.dirname, '..');
-const BUILD = resolve(process.argv[2] ?? join(ROOT, 'frontend/dist'));
+const BUILD = resolve(process.argv[2] ?? join(ROOT, 'frontend/.expo/bundles'));
 const OUTPUT = join(ROOT, 'frontend/assets/licences.json');
 const COPYRIGHT_LINE = /^[ \t]*Copyright (?:\(c\)|©|\d{4}).*(?:\nwith Reserved Font Name.*)?$/gim;
 

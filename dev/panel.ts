@@ -17,11 +17,13 @@ export async function servePanel(app: Server, sent: CapturedDeliveries): Promise
   };
   const fastify = app.getHttpAdapter().getInstance();
   const receipts = (await readdir(RECEIPTS_DIRECTORY).catch(() => []))
-    .filter((name) => name.endsWith('.jpg'))
+    .filter((name) => /\.(jpg|png)$/.test(name))
     .map((name) => ({ name, url: `/dev/receipts/${name}` }));
   for (const { name, url } of receipts) {
     fastify.get(url, async (_, reply) =>
-      reply.type('image/jpeg').send(await readFile(join(RECEIPTS_DIRECTORY, name))),
+      reply
+        .type(name.endsWith('.png') ? 'image/png' : 'image/jpeg')
+        .send(await readFile(join(RECEIPTS_DIRECTORY, name))),
     );
   }
   const offered = { logins: Object.values(LOGINS), plates: SAMPLE_PLATES, receipts };

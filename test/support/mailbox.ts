@@ -16,6 +16,8 @@ export async function startMailbox() {
       });
     },
   });
+  // Senders that hang up are part of what is tested.
+  smtp.on('error', () => undefined);
   const listening = smtp.listen(0, '127.0.0.1');
   await once(listening, 'listening');
   return {

@@ -12,6 +12,7 @@ interface Sweep {
 
 const CONCURRENCY = 4;
 const TASK_ATTEMPTS = 10;
+const RESTART_AFTER_MS = 2_000;
 
 /**
  * Background work, shared between servers through PostgreSQL. Features register plain service methods while
@@ -23,6 +24,7 @@ export class Jobs implements BeforeApplicationShutdown {
   private readonly taskList: TaskList = {};
   private readonly sweeps: Sweep[] = [];
   private runner: Runner | undefined;
+  private isClosing = false;
 
   constructor(private readonly settings: Settings) {}
 
@@ -55,6 +57,8 @@ export class Jobs implements BeforeApplicationShutdown {
       concurrency: CONCURRENCY,
       // One connection listens for new jobs and one fetches them, while each sweep holds its lock on another.
       maxPoolSize: CONCURRENCY + 2,
+      // Without batching, a failure to record a job's end is an unhandled rejection, which ends the process.
+      preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
       taskList: this.taskList,
       parsedCronItems: parseCronItems(
         this.sweeps.map(({ name, crontab }) => ({
@@ -64,6 +68,7 @@ export class Jobs implements BeforeApplicationShutdown {
         })),
       ),
     });
+    this.runner.events.once('stop', () => this.restartLater());
   }
 
   /** Runs the tasks that are waiting and returns, with no background worker. */
@@ -77,7 +82,16 @@ export class Jobs implements BeforeApplicationShutdown {
   }
 
   async beforeApplicationShutdown(): Promise<void> {
+    this.isClosing = true;
     await this.runner?.stop();
+  }
+
+  /** The library stops when the database is away as a job ends. */
+  private restartLater(): void {
+    this.runner = undefined;
+    setTimeout(() => {
+      if (!this.isClosing) this.start().catch(() => this.restartLater());
+    }, RESTART_AFTER_MS).unref();
   }
 
   private addSweep(sweep: Sweep): void {
