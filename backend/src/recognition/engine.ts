@@ -1,0 +1,53 @@
+import type { QuoteReading, ReceiptReading } from '@chageun/domain/contracts/recognition';
+import { figuresOf } from './fields/figures.ts';
+import { readMerchant } from './fields/merchant.ts';
+import { readQuoteLines } from './fields/quote-lines.ts';
+import { type Findings, readReceipt, toReading, whyUnread } from './fields/receipt.ts';
+import { inkIn, weakestLetter } from './fields/rows.ts';
+import { decodeGrey } from './vision/grey-image.ts';
+import { arrangeRows, regionOf } from './vision/layout.ts';
+import type { Phrase } from './vision/line-reader.ts';
+import { type PhotoText, PhotoTextReader } from './vision/photo-text.ts';
+
+const BEYOND_DOUBT = 0.97;
+const TURNS = [0, 270, 180, 90] as const;
+
+/** Photo to fields, in the calling process. */
+export class Engine {
+  private constructor(private readonly reader: PhotoTextReader) {}
+
+  static async open(threads: number): Promise<Engine> {
+    return new Engine(await PhotoTextReader.open(threads));
+  }
+
+  async readReceipt(photo: Uint8Array, today: string): Promise<ReceiptReading> {
+    const image = await decodeGrey(photo);
+    const glance = await this.reader.read(image);
+    const draft = readReceipt(arrangeRows(glance), today);
+    const decisive = decisivePhrases(glance, draft.findings);
+    const receipt =
+      decisive.size === 0
+        ? draft
+        : readReceipt(arrangeRows(await this.reader.reread(image, glance, decisive)), today);
+    return {
+      ...toReading(receipt, (span) => regionOf(span, glance.angle, image)),
+      turnDegrees: TURNS.at(Math.round(glance.angle / (Math.PI / 2)) % 4) ?? 0,
+    };
+  }
+
+  async readQuote(photo: Uint8Array): Promise<QuoteReading> {
+    const rows = arrangeRows(await this.reader.read(await decodeGrey(photo)));
+    const figures = figuresOf(rows);
+    const quote = readQuoteLines(rows, figures);
+    if (quote.lines.length === 0) return { ...quote, outcome: whyUnread(rows), merchant: null };
+    return { ...quote, outcome: 'read', merchant: readMerchant(rows, figures)?.value ?? null };
+  }
+}
+
+/** The phrases that the fields were taken from, where a letter could be wrong. */
+function decisivePhrases({ phrases }: PhotoText, findings: Findings): Set<Phrase> {
+  const doubtful = Object.values(findings)
+    .flatMap((found) => found?.span ?? [])
+    .filter((span) => weakestLetter(span) < BEYOND_DOUBT);
+  return new Set(doubtful.flatMap(inkIn).flatMap((glyph) => phrases[glyph.phrase] ?? []));
+}
