@@ -22,7 +22,11 @@ const OWNED = [
 ];
 const MONTHS_OWNED = 18;
 
-export async function load({ database, now, owner }: SampleContext): Promise<void> {
+export async function load({
+  database,
+  now,
+  owner,
+}: Pick<SampleContext, 'database' | 'now' | 'owner'>): Promise<void> {
   await importFile(database, models, join(import.meta.dirname, 'files/models.csv'));
   await importFile(database, specs, join(import.meta.dirname, 'files/specs.csv'));
   const startOdometerDate = dayjs(now).subtract(MONTHS_OWNED, 'month').format('YYYY-MM-DD');

@@ -1,5 +1,7 @@
 import { LIMITS } from '@chageun/domain/contracts/limits';
 import type { Vehicle, VehicleChanges, VehicleDraft } from '@chageun/domain/contracts/vehicles';
+import { latestModelYear } from '@chageun/domain/rules/model-year';
+import { seoulDate } from '@chageun/domain/rules/seoul-clock';
 import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
 import { UsersService } from '../auth/users.service.ts';
@@ -13,7 +15,6 @@ import { VehicleEntity } from './vehicle.entity.ts';
 type RemovalStep = (manager: EntityManager, vehicle: Vehicle) => Promise<unknown>;
 
 const DAY_MS = 86_400_000;
-const seoulDate = (now: Date): string => new Date(now.getTime() + 9 * 3_600_000).toISOString().slice(0, 10);
 
 @Injectable()
 export class VehiclesService {
@@ -135,7 +136,7 @@ export class VehiclesService {
     // A day's slack, for a phone whose today is ahead of Seoul's.
     const tomorrow = seoulDate(new Date(this.clock.now().getTime() + DAY_MS));
     if (startOdometerDate && startOdometerDate > tomorrow) throw inTheFuture('startOdometerDate');
-    if (year && year > Number(tomorrow.slice(0, 4)) + 1) throw inTheFuture('year');
+    if (year && year > latestModelYear(tomorrow)) throw inTheFuture('year');
   }
 }
 

@@ -2,9 +2,9 @@ import { disassemble, getChoseong } from 'es-hangul';
 import type { Model } from '../contracts/catalogue.ts';
 
 /** Case, spaces and punctuation do not tell models apart. A plus does: 레이 and 레이+ may both be listed. */
-function bare(name: string): string {
+function bare(name: string, form = 'NFKC'): string {
   return name
-    .normalize('NFKC')
+    .normalize(form)
     .toLowerCase()
     .replace(/[^\p{L}\p{N}+]/gu, '');
 }
@@ -63,5 +63,6 @@ export function searchModels(models: readonly Model[], typed: string): Model[] {
 }
 
 function spelledOut(name: string): string {
-  return bare(disassemble(name.normalize('NFC')));
+  // NFKC would turn a lone letter into another character.
+  return disassemble(bare(name, 'NFC'));
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { GarageCars } from '../../components/garage/GarageCars';
 import { IconButton, Loaded, Screen, StaleNotice } from '../../components/kit';
 import { RefusedNotice } from '../../components/log/SyncNotices';
+import { NotificationBell } from '../../components/notifications/NotificationBell';
 import { useGarage } from '../../hooks/garage/useGarage';
 
 export default function GarageScreen(): ReactElement {
@@ -19,6 +20,7 @@ export default function GarageScreen(): ReactElement {
           {hasCars && (
             <IconButton icon="plus" label={t('garage.addCar')} onPress={() => router.push('/cars/add')} />
           )}
+          <NotificationBell />
         </>
       }
     >

@@ -2,7 +2,7 @@ import type { Vehicle } from '@chageun/domain/contracts/vehicles';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useCarLog } from '../../hooks/log/useCarLog';
 import { useValueEstimate } from '../../hooks/value/useValueEstimate';
 import { RADIUS } from '../../theme/sizes';
@@ -14,6 +14,7 @@ import { WaitingReceipts } from '../scan/WaitingReceipts';
 import { CarHeading } from './CarHeading';
 
 const NOT_LOADED = '–';
+const WIDTH_FOR_ICONS = 360;
 
 function CarFigures({ vehicle }: { vehicle: Vehicle }): ReactElement {
   const { t } = useTranslation();
@@ -46,6 +47,8 @@ function CarFigures({ vehicle }: { vehicle: Vehicle }): ReactElement {
 
 export function CarCard({ vehicle }: { vehicle: Vehicle }): ReactElement {
   const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
+  const showsIcons = width / fontScale >= WIDTH_FOR_ICONS;
   const params = { vehicleId: vehicle.id };
   return (
     <Card size="summary" testID="car-card">
@@ -60,7 +63,7 @@ export function CarCard({ vehicle }: { vehicle: Vehicle }): ReactElement {
         <Button
           fill
           small
-          icon="line-scan"
+          icon={showsIcons ? 'line-scan' : undefined}
           label={t('garage.card.scan')}
           onPress={() => router.push({ pathname: '/scan', params })}
         />
@@ -68,7 +71,7 @@ export function CarCard({ vehicle }: { vehicle: Vehicle }): ReactElement {
           fill
           small
           kind="tonal"
-          icon="account-wrench-outline"
+          icon={showsIcons ? 'account-wrench-outline' : undefined}
           label={t('garage.card.ask')}
           onPress={() => router.push({ pathname: '/ask', params })}
         />

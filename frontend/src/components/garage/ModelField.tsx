@@ -1,12 +1,9 @@
-import { makerName, modelName } from '@chageun/domain/rules/car-names';
-import { ModelMatcher } from '@chageun/domain/rules/model-match';
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useFormContext, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { SpecValues } from '../../forms/car';
-import { useModels } from '../../hooks/garage/useModels';
-import { useLocale } from '../../i18n';
+import { matcherOf, useModels, useModelWording } from '../../hooks/garage/useModels';
 import { fieldErrorText } from '../../i18n/validationText';
 import { FormField, IconButton, PickerField } from '../kit';
 import { ModelPicker } from './ModelPicker';
@@ -14,16 +11,16 @@ import { ModelPicker } from './ModelPicker';
 /** A form's maker and model: picked from the catalogue, or typed when it does not list them. */
 export function ModelField(): ReactElement {
   const { t } = useTranslation();
-  const locale = useLocale();
+  const worded = useModelWording();
   const { control, setValue, clearErrors } = useFormContext<Pick<SpecValues, 'maker' | 'model'>>();
   const { errors } = useFormState({ control });
   const [maker, model] = useWatch({ control, name: ['maker', 'model'] });
   const { data: models } = useModels();
-  const listed = useMemo(() => new ModelMatcher(models ?? []), [models]).match(model, maker);
+  const isUnlisted = models !== undefined && model !== '' && !matcherOf(models).match(model, maker);
   const [isPicking, setPicking] = useState(false);
   const [choseToType, setChoseToType] = useState(false);
   const hasNoList = models?.length === 0;
-  const isTyped = choseToType || hasNoList || (models !== undefined && model !== '' && !listed);
+  const isTyped = choseToType || hasNoList || isUnlisted;
 
   function write(names: { maker: string; model: string }, byHand: boolean): void {
     setValue('maker', names.maker, { shouldDirty: true });
@@ -61,9 +58,7 @@ export function ModelField(): ReactElement {
         <PickerField
           label={t('garage.field.model')}
           placeholder={t('garage.models.title')}
-          value={
-            listed ? `${makerName(listed, locale)} ${modelName(listed, locale)}` : `${maker} ${model}`.trim()
-          }
+          value={worded(`${maker} ${model}`)}
           error={fieldErrorText(errors.model?.message ?? errors.maker?.message)}
           onPress={() => setPicking(true)}
         />

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useReports } from '../../hooks/reports/useReports';
+import { formatAgo } from '../../utils/dates';
 import { Card, ListRow } from '../kit';
 import { ReportStatusPill } from './ReportStatusPill';
 
@@ -11,13 +12,13 @@ export function OpenReports(): ReactElement {
   const reports = useReports('open').data?.items ?? [];
   return (
     <>
-      {reports.map(({ id, plate, correctModel, status }) => (
+      {reports.map(({ id, plate, createdAt, status }) => (
         <Card key={id} style={{ paddingVertical: 4 }} onPress={() => router.push(`/reports/${id}`)}>
           <ListRow
             flush
             icon="car-search-outline"
             title={t('reports.row', { plate })}
-            detail={correctModel}
+            detail={formatAgo(createdAt)}
             trailing={<ReportStatusPill status={status} />}
           />
         </Card>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useModelWording } from '../../hooks/garage/useModels';
 import { useReportForm } from '../../hooks/reports/useReportForm';
 import { ModelField } from '../garage/ModelField';
 import { Button, Card, DetailRow, FormField, Notice, PlateBadge, Screen, SectionTitle } from '../kit';
@@ -8,6 +9,7 @@ import { PhotoTray } from '../photos/PhotoTray';
 
 export function ReportForm({ plate, returnedModel }: { plate: string; returnedModel: string }): ReactElement {
   const { t } = useTranslation();
+  const worded = useModelWording();
   const { form, uploads, send, isSending } = useReportForm(plate, returnedModel);
   return (
     <Screen
@@ -23,7 +25,7 @@ export function ReportForm({ plate, returnedModel }: { plate: string; returnedMo
     >
       <Card>
         <DetailRow label={t('garage.plate.label')} value={<PlateBadge plate={plate} />} />
-        <DetailRow label={t('reports.returned')} value={returnedModel || t('reports.nothingFound')} />
+        <DetailRow label={t('reports.returned')} value={worded(returnedModel) || t('reports.nothingFound')} />
       </Card>
       <SectionTitle title={t('reports.question')} />
       <FormProvider {...form}>

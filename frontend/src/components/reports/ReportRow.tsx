@@ -2,6 +2,7 @@ import type { LookupReport } from '@chageun/domain/contracts/lookup-reports';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useModelWording } from '../../hooks/garage/useModels';
 import { formatAgo } from '../../utils/dates';
 import { dotted } from '../../utils/format';
 import { Card, PlateBadge, Text } from '../kit';
@@ -15,7 +16,8 @@ interface ReportRowProps {
 
 export function ReportRow({ report, chosen, onPress }: ReportRowProps): ReactElement {
   const { t } = useTranslation();
-  const returned = `${t('reports.returned')}: ${report.returnedModel || t('reports.nothingFound')}`;
+  const worded = useModelWording();
+  const returned = `${t('reports.returned')}: ${worded(report.returnedModel) || t('reports.nothingFound')}`;
   return (
     <Card ground={chosen ? 'tertiaryContainer' : 'card'} style={{ gap: 8 }} onPress={onPress}>
       <View className="flex-row flex-wrap items-center justify-between gap-2">
@@ -24,7 +26,7 @@ export function ReportRow({ report, chosen, onPress }: ReportRowProps): ReactEle
       </View>
       <View>
         <Text variant="strong" numberOfLines={2}>
-          {report.correctModel}
+          {worded(report.correctModel)}
         </Text>
         <Text variant="small" colour="muted" numberOfLines={2}>
           {dotted(formatAgo(report.createdAt), returned)}

@@ -3,6 +3,7 @@ import type { LookupReport, ReportWithRecord } from '@chageun/domain/contracts/l
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useModelWording } from '../../hooks/garage/useModels';
 import { formatAgo } from '../../utils/dates';
 import { dotted } from '../../utils/format';
 import { CarHeading } from '../garage/CarHeading';
@@ -12,6 +13,7 @@ import { PhotoStrip } from '../photos/PhotoStrip';
 
 export function ReportSummary({ report }: { report: LookupReport }): ReactElement {
   const { t } = useTranslation();
+  const worded = useModelWording();
   return (
     <Card size="summary">
       <View className="flex-row items-center gap-3">
@@ -20,8 +22,11 @@ export function ReportSummary({ report }: { report: LookupReport }): ReactElemen
           {dotted(report.senderName, formatAgo(report.createdAt))}
         </Text>
       </View>
-      <DetailRow label={t('reports.returned')} value={report.returnedModel || t('reports.nothingFound')} />
-      <DetailRow strong label={t('reports.correct')} value={report.correctModel} />
+      <DetailRow
+        label={t('reports.returned')}
+        value={worded(report.returnedModel) || t('reports.nothingFound')}
+      />
+      <DetailRow strong label={t('reports.correct')} value={worded(report.correctModel)} />
       {(report.note !== '' || report.imageUrl !== null) && <Divider />}
       {report.note !== '' && <Text selectable>{report.note}</Text>}
       {report.imageUrl !== null && <PhotoStrip urls={[report.imageUrl]} size={140} />}

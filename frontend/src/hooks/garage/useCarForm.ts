@@ -1,4 +1,5 @@
 import type { Vehicle } from '@chageun/domain/contracts/vehicles';
+import { findOdometerConflict, STARTING_READING_ID } from '@chageun/domain/rules/odometer';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
 import { useForm, type UseFormReturn } from 'react-hook-form';
@@ -10,6 +11,11 @@ import { toast } from '../../stores/feedback';
 import { carAddress } from '../../utils/carLinks';
 import { goBack } from '../../utils/navigation';
 import { useLeaveGuard } from '../common/useLeaveGuard';
+import { confirmReading } from '../expense/confirmations';
+import { useCarLog } from '../log/useCarLog';
+
+const NO_LOG = { id: '', startOdometerKm: 0, startOdometerDate: '' };
+const FIRST_IN_ITS_DAY = new Date(0).toISOString();
 
 interface CarFormModel {
   form: UseFormReturn<CarValues, unknown, CheckedCar>;
@@ -22,8 +28,21 @@ export function useCarForm(car: Partial<Vehicle>): CarFormModel {
   const { t } = useTranslation();
   const form = useForm({ resolver: zodResolver(carFormSchema), defaultValues: valuesOfCar(car) });
   const allowLeaving = useLeaveGuard(form.formState.isDirty);
+  const { timeline } = useCarLog({ ...NO_LOG, ...car });
+
+  /** A new starting reading that contradicts the log is confirmed like any other reading. */
+  async function confirmStart({
+    startOdometerKm: km,
+    startOdometerDate: date,
+  }: CheckedCar): Promise<boolean> {
+    if (km === car.startOdometerKm && date === car.startOdometerDate) return true;
+    const logged = timeline.filter(({ id }) => id !== STARTING_READING_ID);
+    const conflict = findOdometerConflict(logged, { km, date, createdAt: FIRST_IN_ITS_DAY });
+    return !conflict || confirmReading(km, conflict);
+  }
 
   async function save(checked: CheckedCar): Promise<void> {
+    if (!(await confirmStart(checked))) return;
     await (car.id ? updateVehicle(car.id, checked) : addVehicle({ ...checked, specSource: 'manual' }));
     toast.success(t(car.id ? 'garage.edit.saved' : 'garage.add.added'));
     allowLeaving();

@@ -1,12 +1,12 @@
 import type { CarSpec, Model } from '@chageun/domain/contracts/catalogue';
 import { rejectionSchema, type ReportWithRecord } from '@chageun/domain/contracts/lookup-reports';
-import { ModelMatcher } from '@chageun/domain/rules/model-match';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { fixReport, rejectReport } from '../../data/reports';
 import { type CheckedSpec, specFormSchema, type SpecValues, valuesOfSpec } from '../../forms/car';
 import { toast } from '../../stores/feedback';
+import { matcherOf } from '../garage/useModels';
 
 interface ReportDecision {
   specForm: UseFormReturn<SpecValues, unknown, CheckedSpec>;
@@ -19,7 +19,7 @@ interface ReportDecision {
 
 /** The old record is a starting point only when it is of the right model. Otherwise it describes another car. */
 function suggestedSpec({ correctModel, record }: ReportWithRecord, models: Model[]): Partial<CarSpec> {
-  const listed = new ModelMatcher(models).match(correctModel);
+  const listed = matcherOf(models).match(correctModel);
   if (listed) return listed.key === record?.modelKey ? record : { maker: listed.maker, model: listed.name };
   const [maker, ...model] = correctModel.split(' ');
   return model.length > 0 ? { maker, model: model.join(' ') } : { model: correctModel };

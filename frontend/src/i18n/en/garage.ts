@@ -13,7 +13,7 @@ export const garage = {
     scan: 'Scan receipt',
     ask: 'Ask an engineer',
   },
-  allSpending: 'By week, month and year',
+  allSpending: 'Spending by week, month and year',
   soldCars: 'Sold cars',
   sold: 'Sold',
   plate: {

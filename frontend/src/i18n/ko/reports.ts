@@ -4,7 +4,7 @@ import type { Korean } from '../words';
 export const reports: Korean<typeof english> = {
   title: '차량 정보 신고',
   returned: '조회된 모델',
-  nothingFound: '조회 결과 없음',
+  nothingFound: '없음',
   correct: '실제 모델',
   question: '실제로는 어떤 차인가요?',
   note: '메모 (선택)',
