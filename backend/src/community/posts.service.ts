@@ -10,6 +10,7 @@ import type { Account } from '../common/account.ts';
 import { notFound } from '../common/api-error.ts';
 import { Clock } from '../common/clock.ts';
 import { type RateLimit, RateLimits } from '../common/rate-limits.ts';
+import { NotificationsService } from '../notifications/notifications.service.ts';
 import { PhotosService } from '../photos/photos.service.ts';
 import { FeedService } from './feed.service.ts';
 import { lockForEdit } from './own-writing.ts';
@@ -30,6 +31,7 @@ export class PostsService {
     private readonly feed: FeedService,
     private readonly catalogue: CatalogueService,
     private readonly photos: PhotosService,
+    private readonly notifications: NotificationsService,
     private readonly rateLimits: RateLimits,
     private readonly clock: Clock,
     users: UsersService,
@@ -65,6 +67,7 @@ export class PostsService {
       const { affected } = await manager.delete(PostEntity, { id, authorId });
       if (!affected) throw notFound('post');
       await this.photos.erase(manager, PHOTO_HOLDER, [id]);
+      await this.notifications.withdraw(manager, authorId, [`/posts/${id}`]);
     });
   }
 

@@ -3,7 +3,7 @@ import { hasBatchim } from 'es-hangul';
 const MOST_WORDS = 8;
 
 // Some particles agree with the syllable before them, which tells 휠이 (wheel + subject) from 레이 (a model).
-const AFTER_CONSONANT = /(?<=.)(?:이랑|이나|으로|이|은|을|과)$/;
+const AFTER_CONSONANT = /(?<=.)(?:이랑|이나|이|은|을|과)$/;
 const AFTER_VOWEL = /(?<=.)(?:랑|가|는|를|와)$/;
 // The others also end many short nouns (속도, 도로), so they come off only when two syllables stay.
 const AFTER_ANY =
@@ -27,13 +27,14 @@ export function searchTerms(typed: string): string[] {
 }
 
 function withoutParticle(word: string): string {
+  if (AFTER_ANY.test(word)) return word.replace(AFTER_ANY, '');
   for (const particle of [AFTER_CONSONANT, AFTER_VOWEL]) {
     const stem = word.replace(particle, '');
     if (stem === word) continue;
     const agrees = !/[가-힣]$/.test(stem) || hasBatchim(stem) === (particle === AFTER_CONSONANT);
     if (agrees) return stem;
   }
-  return word.replace(AFTER_ANY, '');
+  return word;
 }
 
 /**

@@ -66,7 +66,7 @@ export function fetchComments(postId: string, cursor?: string): Promise<Page<Com
   return call(commentRoutes.list, { params: { id: postId }, query: { cursor } });
 }
 
-export function addComment(postId: string, body: { id: string; body: string }): Promise<Comment> {
+export function addComment(postId: string, body: { id?: string; body: string }): Promise<Comment> {
   return changingCommunity(call(commentRoutes.create, { params: { id: postId }, body }));
 }
 

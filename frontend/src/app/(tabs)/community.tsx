@@ -31,7 +31,14 @@ export default function CommunityScreen(): ReactElement {
       title={t('community.title')}
       scrolls={false}
       actions={
-        <IconButton icon="shield-check-outline" label={t('community.rules.title')} onPress={rules.show} />
+        <>
+          <IconButton
+            icon="account-edit-outline"
+            label={t('community.filter.mine')}
+            onPress={() => setScope({ author: 'me' })}
+          />
+          <IconButton icon="shield-check-outline" label={t('community.rules.title')} onPress={rules.show} />
+        </>
       }
       pinned={
         <View className="gap-2.5 px-3 pb-2">
@@ -42,12 +49,8 @@ export default function CommunityScreen(): ReactElement {
               chosen={!filter.model && !filter.author}
               onPress={() => setScope({})}
             />
+            {filter.author && <Chip chosen label={t('community.filter.mine')} onPress={() => setScope({})} />}
             <ModelChips value={filter.model} onChange={(model) => setScope({ model })} />
-            <Chip
-              label={t('community.filter.mine')}
-              chosen={filter.author === 'me'}
-              onPress={() => setScope({ author: 'me' })}
-            />
           </ChipRow>
         </View>
       }

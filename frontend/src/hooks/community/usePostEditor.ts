@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { savePost } from '../../data/community';
+import { offerPush } from '../../data/notifications';
 import { blankPost, postFormSchema, type PostValues, valuesOfPost } from '../../forms/post';
 import { toast } from '../../stores/feedback';
 import { goBack } from '../../utils/navigation';
@@ -39,6 +40,7 @@ export function usePostEditor(post: Post | undefined, startingModel: string | nu
     onSuccess: () => {
       clearDraft();
       toast.success(t(post ? 'community.editor.saved' : 'community.editor.published'));
+      void offerPush();
     },
   });
 
