@@ -3,6 +3,7 @@ import type { Clipboard } from './clipboard.types';
 import type { CrashReports } from './crashReports.types';
 import type { KeptPhotos } from './keptPhotos.types';
 import type { WatchConnection } from './network.types';
+import type { Push } from './push.types';
 import type { Sharing } from './sharing.types';
 import type { KeyValueStore, TokenStore } from './storage.types';
 
@@ -13,6 +14,7 @@ export interface Device {
   crashReports: CrashReports;
   keptPhotos: KeptPhotos;
   watchConnection: WatchConnection;
+  push: Push | null;
   sharing: Sharing;
   storage: KeyValueStore;
   tokens: TokenStore;

@@ -4,6 +4,7 @@ import { clipboard } from './clipboard';
 import { crashReports } from './crashReports';
 import { keptPhotos } from './keptPhotos';
 import { watchConnection } from './network';
+import { push } from './push';
 import { sharing } from './sharing';
 import { storage, tokens } from './storage';
 
@@ -13,6 +14,7 @@ export const realDevice: Device = {
   crashReports,
   keptPhotos,
   watchConnection,
+  push,
   sharing,
   storage,
   tokens,

@@ -2,6 +2,7 @@ import type { ColourName } from './palette';
 
 /** Amber means "check this". Red is only for overdue, overpriced, unsafe and failed. */
 export const TONES = {
+  plain: { fill: 'card', ink: 'muted' },
   neutral: { fill: 'disc', ink: 'muted' },
   info: { fill: 'secondaryContainer', ink: 'onSecondaryContainer' },
   primary: { fill: 'primaryContainer', ink: 'onPrimaryContainer' },

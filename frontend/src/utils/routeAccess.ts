@@ -2,7 +2,8 @@ import type { User } from '@chageun/domain/contracts/auth';
 import { homeOf, TABS_OF_ROLE } from './tabs';
 
 const OPEN_TO_ALL = /^(sign-in|legal\/|\+not-found)/;
-const FOR_OWNERS = /^(cars|scan|expense|odometer-reading|spending|ask|quotes|reports|blocked-users)(\/|$)/;
+const FOR_OWNERS =
+  /^(cars|scan|expense|odometer-reading|spending|ask|posts|questions|quotes|reports|blocked-users)(\/|$)/;
 const TAB_NAMES = new Set<string>(Object.values(TABS_OF_ROLE).flatMap((tabs) => tabs.map((tab) => tab.name)));
 
 /** Where to send someone who may not see a route, or null if they may. The server checks again. */

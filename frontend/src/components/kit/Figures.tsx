@@ -25,7 +25,9 @@ export function StatRow({ stats }: { stats: readonly Stat[] }): ReactElement {
             key={label}
             {...(onPress && { onPress })}
             style={{
-              flex: 1,
+              flexGrow: 1,
+              flexShrink: 1,
+              minWidth: '26%',
               gap: 2,
               minHeight: TOUCH_TARGET,
               paddingHorizontal: 2,

@@ -12,6 +12,7 @@ export { DayBand, SectionTitle } from './Headings';
 export { Icon, IconDisc } from './Icon';
 export { ListRow, ToggleRow } from './ListRow';
 export { Notice } from './Notice';
+export { PagedRows } from './PagedRows';
 export { DateField, PickerField } from './PickerField';
 export { CountBadge, Pill } from './Pill';
 export { PlateBadge } from './PlateBadge';

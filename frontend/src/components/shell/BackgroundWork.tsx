@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useUser } from '../../hooks/common/useUser';
 import { useProfileSync } from '../../hooks/shell/useProfileSync';
 import { LogSync } from '../log/LogSync';
+import { PushRouting } from '../notifications/PushRouting';
 import { ReceiptQueue } from '../scan/ReceiptQueue';
 
 /** What goes on for a signed-in person, whichever screen is open. */
@@ -10,6 +11,7 @@ export function BackgroundWork(): ReactElement {
   useProfileSync();
   return (
     <>
+      <PushRouting />
       {isOwner && <LogSync />}
       {isOwner && <ReceiptQueue />}
     </>

@@ -2,8 +2,10 @@ import { auth } from './auth';
 import { bookings } from './bookings';
 import { common } from './common';
 import { community } from './community';
+import { enquiries } from './enquiries';
 import { expense } from './expense';
 import { garage } from './garage';
+import { inbox } from './inbox';
 import { legal } from './legal';
 import { log } from './log';
 import { maintenance } from './maintenance';
@@ -25,8 +27,10 @@ export const ko = {
   bookings,
   common,
   community,
+  enquiries,
   expense,
   garage,
+  inbox,
   legal,
   log,
   maintenance,
