@@ -36,6 +36,34 @@ export class InitialSchema1799280000000 implements MigrationInterface {
       );
       CREATE INDEX "users_of_shop" ON "users"  ("shop_id") WHERE shop_id IS NOT NULL;
       CREATE INDEX "users_staff" ON "users"  ("role") WHERE role <> 'owner';
+      CREATE TABLE "bookings" (
+        "id" uuid NOT NULL DEFAULT gen_random_uuid(),
+        "shop_id" uuid NOT NULL,
+        "vehicle_id" uuid,
+        "owner_id" uuid,
+        "slot_start" TIMESTAMP WITH TIME ZONE NOT NULL,
+        "services" text array NOT NULL,
+        "service_items" jsonb NOT NULL,
+        "note" text,
+        "status" text NOT NULL DEFAULT 'requested',
+        "created_at" TIMESTAMP WITH TIME ZONE NOT NULL,
+        "answer_by" TIMESTAMP WITH TIME ZONE NOT NULL,
+        "confirmed_at" TIMESTAMP WITH TIME ZONE,
+        "ended_at" TIMESTAMP WITH TIME ZONE,
+        "ended_by" text,
+        "reason" text,
+        CONSTRAINT "PK_bee6805982cc1e248e94ce94957" PRIMARY KEY ("id")
+      );
+      CREATE INDEX "bookings_of_vehicle" ON "bookings"  ("vehicle_id");
+      CREATE INDEX "bookings_awaiting_answer" ON "bookings"  ("answer_by") WHERE status = 'requested';
+      CREATE INDEX "bookings_of_owner" ON "bookings"  ("owner_id", "slot_start", "id");
+      CREATE INDEX "bookings_of_shop" ON "bookings"  ("shop_id", "slot_start", "id");
+      CREATE UNIQUE INDEX "bookings_one_per_slot" ON "bookings"  ("shop_id", "slot_start") WHERE status IN ('requested', 'confirmed');
+      CREATE TABLE "blocked_slots" (
+        "shop_id" uuid NOT NULL,
+        "slot_start" TIMESTAMP WITH TIME ZONE NOT NULL,
+        CONSTRAINT "PK_9aa7c56c9426b255f5de59bb0be" PRIMARY KEY ("shop_id", "slot_start")
+      );
       CREATE TABLE "models" (
         "key" text NOT NULL,
         "maker" text NOT NULL,
@@ -342,6 +370,38 @@ export class InitialSchema1799280000000 implements MigrationInterface {
         CONSTRAINT "PK_55af264beda24a4a6daa7f35fe9" PRIMARY KEY ("id")
       );
       CREATE INDEX "saved_replies_of_engineer" ON "saved_replies"  ("engineer_id");
+      CREATE TABLE "shops" (
+        "id" uuid NOT NULL DEFAULT gen_random_uuid(),
+        "key" text NOT NULL,
+        "name" text NOT NULL,
+        "lat" double precision NOT NULL,
+        "lng" double precision NOT NULL,
+        "map_x" double precision NOT NULL,
+        "map_y" double precision NOT NULL,
+        "district" text NOT NULL,
+        "district_en" text,
+        "address" text NOT NULL,
+        "phone" text NOT NULL,
+        "services" text array NOT NULL,
+        "trades" text array NOT NULL,
+        "certified" boolean NOT NULL,
+        "rating" double precision,
+        "hours" text NOT NULL,
+        CONSTRAINT "PK_3c6aaa6607d287de99815e60b96" PRIMARY KEY ("id")
+      );
+      CREATE UNIQUE INDEX "shops_by_key" ON "shops"  ("key");
+      CREATE INDEX "shops_by_district" ON "shops"  ("district") WHERE certified;
+      CREATE TABLE "shop_closed_dates" (
+        "shop_id" uuid NOT NULL,
+        "date" date NOT NULL,
+        CONSTRAINT "PK_341a2d2b05934bceecdfc881efa" PRIMARY KEY ("shop_id", "date")
+      );
+      CREATE TABLE "shop_districts" (
+        "name" text NOT NULL,
+        "name_en" text,
+        "shop_count" integer NOT NULL,
+        CONSTRAINT "PK_0943bacd4b1938279bc3e54ea4e" PRIMARY KEY ("name")
+      );
       CREATE TABLE "sales" (
         "id" text NOT NULL,
         "model_key" text NOT NULL,
@@ -393,6 +453,14 @@ export class InitialSchema1799280000000 implements MigrationInterface {
       CREATE UNIQUE INDEX "vehicles_one_active_plate" ON "vehicles"  ("owner_id", "plate") WHERE status = 'active';
       ALTER TABLE "sessions" ADD CONSTRAINT "FK_085d540d9f418cfbdc7bd55bb19"
         FOREIGN KEY ("user_id") REFERENCES "users"("id") ON DELETE CASCADE ON UPDATE NO ACTION;
+      ALTER TABLE "bookings" ADD CONSTRAINT "FK_a9fb0aebe968ad3adf92f90aa23"
+        FOREIGN KEY ("shop_id") REFERENCES "shops"("id") ON DELETE CASCADE ON UPDATE NO ACTION;
+      ALTER TABLE "bookings" ADD CONSTRAINT "FK_314ee41921742fb13c9309e4054"
+        FOREIGN KEY ("vehicle_id") REFERENCES "vehicles"("id") ON DELETE CASCADE ON UPDATE NO ACTION;
+      ALTER TABLE "bookings" ADD CONSTRAINT "FK_32a24ac1c567e59835c157640bb"
+        FOREIGN KEY ("owner_id") REFERENCES "users"("id") ON DELETE CASCADE ON UPDATE NO ACTION;
+      ALTER TABLE "blocked_slots" ADD CONSTRAINT "FK_0cbd4877b82a8b99c4064c10a46"
+        FOREIGN KEY ("shop_id") REFERENCES "shops"("id") ON DELETE CASCADE ON UPDATE NO ACTION;
       ALTER TABLE "comments" ADD CONSTRAINT "FK_e6d38899c31997c45d128a8973b"
         FOREIGN KEY ("author_id") REFERENCES "users"("id") ON DELETE SET NULL ON UPDATE NO ACTION;
       ALTER TABLE "comments" ADD CONSTRAINT "FK_259bf9825d9d198608d1b46b0b5"
@@ -455,21 +523,25 @@ export class InitialSchema1799280000000 implements MigrationInterface {
         FOREIGN KEY ("answered_by") REFERENCES "users"("id") ON DELETE SET NULL ON UPDATE NO ACTION;
       ALTER TABLE "saved_replies" ADD CONSTRAINT "FK_bac4d385692224558ce28fbcb43"
         FOREIGN KEY ("engineer_id") REFERENCES "users"("id") ON DELETE CASCADE ON UPDATE NO ACTION;
+      ALTER TABLE "shop_closed_dates" ADD CONSTRAINT "FK_34c979034f304e3f7c4b9529156"
+        FOREIGN KEY ("shop_id") REFERENCES "shops"("id") ON DELETE CASCADE ON UPDATE NO ACTION;
       ALTER TABLE "value_estimates" ADD CONSTRAINT "FK_3148714e055e06339851c1c01a7"
         FOREIGN KEY ("vehicle_id") REFERENCES "vehicles"("id") ON DELETE CASCADE ON UPDATE NO ACTION;
       ALTER TABLE "vehicles" ADD CONSTRAINT "FK_490a6fd6eb12a0a64e87b534dd9"
         FOREIGN KEY ("owner_id") REFERENCES "users"("id") ON DELETE CASCADE ON UPDATE NO ACTION;
+      CREATE INDEX "shops_by_position" ON "shops" USING gist (point("map_x", "map_y")) WHERE certified;
     `);
   }
 
   async down(runner: QueryRunner): Promise<void> {
     await runner.query(`
       DROP TABLE
-        "blocks", "comments", "expenses", "flags", "log_counters", "log_versions",
-        "lookup_reports", "models", "muted_notifications", "notifications", "odometer_entries",
-        "photos", "posts", "push_deliveries", "push_devices", "question_messages",
-        "questions", "rate_limits", "rules_acceptances", "sales", "saved_replies",
-        "service_items", "service_marks", "service_reminders", "sessions", "sign_in_codes",
+        "blocked_slots", "blocks", "bookings", "comments", "expenses", "flags",
+        "log_counters", "log_versions", "lookup_reports", "models", "muted_notifications",
+        "notifications", "odometer_entries", "photos", "posts", "push_deliveries",
+        "push_devices", "question_messages", "questions", "rate_limits", "rules_acceptances",
+        "sales", "saved_replies", "service_items", "service_marks", "service_reminders",
+        "sessions", "shop_closed_dates", "shop_districts", "shops", "sign_in_codes",
         "spec_records", "users", "value_estimates", "vehicles";
     `);
   }
