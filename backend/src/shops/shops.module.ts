@@ -1,4 +1,6 @@
 import { Module } from '@nestjs/common';
+import { ShopsController } from './shops.controller.ts';
+import { ShopsService } from './shops.service.ts';
 
-@Module({})
+@Module({ controllers: [ShopsController], providers: [ShopsService], exports: [ShopsService] })
 export class ShopsModule {}
