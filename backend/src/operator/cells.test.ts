@@ -27,14 +27,14 @@ test.each([
   expect(() => date.read(cell, noModels)).toThrow(cause);
 });
 
-test.each(['98317', '98,317', '98 317', '98317.0', '98,317.00', '９８３１７', '98,317 km'])(
+test.each(['98317', '98,317', '98 317', '98317.0', '98,317.00', '９８３１７', '98,317 km', '9.8317E+04'])(
   '%s is 98317',
   (cell) => {
     expect(km.read(cell, noModels)).toBe(98_317);
   },
 );
 
-test.each(['98.317', '15.000', '9,83', '98317.5', '-5', '1e5', '9.8만'])(
+test.each(['98.317', '15.000', '9,83', '98317.5', '-5', '1.25e1', '9.8만'])(
   'the whole number %s is refused',
   (cell) => {
     expect(() => km.read(cell, noModels)).toThrow('not a whole number');

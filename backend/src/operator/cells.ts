@@ -9,10 +9,11 @@ interface Range {
   max: number;
 }
 
-const DIGITS = /^\d+$/;
+// Statistics programs write 100000 as 1e+05.
+const PLAIN_NUMBER = /^\d+(?:(?:\.\d+)?e\+?\d+)?$/i;
 // Spreadsheets write 2021.0 and 1,598.00. Three zeros are left alone: 15.000 may be fifteen thousand.
 const ZERO_DECIMALS = /[.,]00?$/;
-const DECIMAL = /^[+-]?(?:\d+(?:[.,]\d*)?|[.,]\d+)$/;
+const DECIMAL = /^[+-]?(?:\d+(?:[.,]\d*)?|[.,]\d+)(?:e[+-]?\d+)?$/i;
 const YEAR_FIRST = /^(\d{4})\s*[-./년]\s*(\d{1,2})\s*[-./월]\s*(\d{1,2})\s*[.일]?$|^(\d{4})(\d{2})(\d{2})$/;
 const TIME_OF_DAY = /[T\s]\s*(?:오[전후]\s*)?\d{1,2}:\d{2}(?::\d{2}(?:\.\d+)?)?\s*(?:[AP]M|\+09:?00)?$/i;
 
@@ -34,8 +35,9 @@ export function text(maxLength: number = LIMITS.nameLength): Cell<string> {
 export function wholeNumber(range: Range): Cell<number> {
   return {
     read(cell) {
-      const value = DIGITS.test(cell) ? Number(cell) : readWholeNumber(cell.replace(ZERO_DECIMALS, ''));
-      if (value === null) throw new BadValue('is not a whole number, such as 98317 or 98,317');
+      const value = PLAIN_NUMBER.test(cell) ? Number(cell) : readWholeNumber(cell.replace(ZERO_DECIMALS, ''));
+      if (value === null || !Number.isInteger(value))
+        throw new BadValue('is not a whole number, such as 98317 or 98,317');
       return within(range, value);
     },
   };

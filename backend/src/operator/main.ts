@@ -8,11 +8,12 @@ import { importFile, type ImportOptions } from './importer.ts';
 import { models } from './kinds/models.ts';
 import { sales } from './kinds/sales.ts';
 import { serviceItems } from './kinds/service-items.ts';
+import { shops } from './kinds/shops.ts';
 import { specs } from './kinds/specs.ts';
 import { Refusal } from './refusal.ts';
 import { grant, revoke, type StaffRole } from './roles.ts';
 
-const KINDS = { models, specs, sales, 'service-items': serviceItems };
+const KINDS = { models, specs, sales, 'service-items': serviceItems, shops };
 const PROGRESS_EVERY_MS = 2_000;
 
 const figure = (count: number): string => count.toLocaleString('en-US');

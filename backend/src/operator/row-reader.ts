@@ -7,7 +7,7 @@ export const MOST_FAULTS_LISTED = 50;
 const MOST_TITLE_ROWS = 30;
 const LONGEST_VALUE_SHOWN = 40;
 // What people and database exports write in an optional column that has no value.
-const NO_VALUE = /^(?:-|null|#?n\/?a|\\N|없음)$/i;
+const NO_VALUE = /^(?:-|null|nan|#?n\/?a|\\N|없음)$/i;
 
 interface Column {
   heading: string;
