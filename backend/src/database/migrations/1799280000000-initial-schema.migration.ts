@@ -370,6 +370,35 @@ export class InitialSchema1799280000000 implements MigrationInterface {
         CONSTRAINT "PK_55af264beda24a4a6daa7f35fe9" PRIMARY KEY ("id")
       );
       CREATE INDEX "saved_replies_of_engineer" ON "saved_replies"  ("engineer_id");
+      CREATE TABLE "quotes" (
+        "id" uuid NOT NULL,
+        "owner_id" uuid NOT NULL,
+        "vehicle_id" uuid NOT NULL,
+        "car" jsonb NOT NULL,
+        "image_url" text,
+        "lines" jsonb NOT NULL,
+        "vat_included" boolean NOT NULL,
+        "shop_name" text NOT NULL,
+        "note" text NOT NULL,
+        "status" text NOT NULL,
+        "reviewer_id" uuid,
+        "comment" text,
+        "created_at" TIMESTAMP WITH TIME ZONE NOT NULL,
+        "reviewed_at" TIMESTAMP WITH TIME ZONE,
+        CONSTRAINT "PK_99a0e8bcbcd8719d3a41f23c263" PRIMARY KEY ("id")
+      );
+      CREATE INDEX "quotes_of_vehicle" ON "quotes"  ("vehicle_id");
+      CREATE INDEX "quotes_of_reviewer" ON "quotes"  ("reviewer_id");
+      CREATE INDEX "quote_queue" ON "quotes"  ("status", "created_at", "id");
+      CREATE INDEX "quotes_of_owner" ON "quotes"  ("owner_id", "created_at", "id");
+      CREATE TABLE "receipt_merchants" (
+        "photo_id" uuid NOT NULL,
+        "owner_id" uuid NOT NULL,
+        "business_number" text NOT NULL,
+        "name_read" text,
+        CONSTRAINT "PK_2acda88f334daf754ff7d462db8" PRIMARY KEY ("photo_id")
+      );
+      CREATE INDEX "receipts_of_business" ON "receipt_merchants"  ("owner_id", "business_number");
       CREATE TABLE "shops" (
         "id" uuid NOT NULL DEFAULT gen_random_uuid(),
         "key" text NOT NULL,
@@ -523,6 +552,16 @@ export class InitialSchema1799280000000 implements MigrationInterface {
         FOREIGN KEY ("answered_by") REFERENCES "users"("id") ON DELETE SET NULL ON UPDATE NO ACTION;
       ALTER TABLE "saved_replies" ADD CONSTRAINT "FK_bac4d385692224558ce28fbcb43"
         FOREIGN KEY ("engineer_id") REFERENCES "users"("id") ON DELETE CASCADE ON UPDATE NO ACTION;
+      ALTER TABLE "quotes" ADD CONSTRAINT "FK_4112c117dff46c219eb7adfa98f"
+        FOREIGN KEY ("owner_id") REFERENCES "users"("id") ON DELETE CASCADE ON UPDATE NO ACTION;
+      ALTER TABLE "quotes" ADD CONSTRAINT "FK_4e8f72aedfdba7c4a682846597b"
+        FOREIGN KEY ("vehicle_id") REFERENCES "vehicles"("id") ON DELETE CASCADE ON UPDATE NO ACTION;
+      ALTER TABLE "quotes" ADD CONSTRAINT "FK_468eaee835d304bf1bb2bdd9dc0"
+        FOREIGN KEY ("reviewer_id") REFERENCES "users"("id") ON DELETE SET NULL ON UPDATE NO ACTION;
+      ALTER TABLE "receipt_merchants" ADD CONSTRAINT "FK_2acda88f334daf754ff7d462db8"
+        FOREIGN KEY ("photo_id") REFERENCES "photos"("id") ON DELETE CASCADE ON UPDATE NO ACTION;
+      ALTER TABLE "receipt_merchants" ADD CONSTRAINT "FK_8e3c287398d9347e439d806c988"
+        FOREIGN KEY ("owner_id") REFERENCES "users"("id") ON DELETE CASCADE ON UPDATE NO ACTION;
       ALTER TABLE "shop_closed_dates" ADD CONSTRAINT "FK_34c979034f304e3f7c4b9529156"
         FOREIGN KEY ("shop_id") REFERENCES "shops"("id") ON DELETE CASCADE ON UPDATE NO ACTION;
       ALTER TABLE "value_estimates" ADD CONSTRAINT "FK_3148714e055e06339851c1c01a7"
@@ -539,10 +578,10 @@ export class InitialSchema1799280000000 implements MigrationInterface {
         "blocked_slots", "blocks", "bookings", "comments", "expenses", "flags",
         "log_counters", "log_versions", "lookup_reports", "models", "muted_notifications",
         "notifications", "odometer_entries", "photos", "posts", "push_deliveries",
-        "push_devices", "question_messages", "questions", "rate_limits", "rules_acceptances",
-        "sales", "saved_replies", "service_items", "service_marks", "service_reminders",
-        "sessions", "shop_closed_dates", "shop_districts", "shops", "sign_in_codes",
-        "spec_records", "users", "value_estimates", "vehicles";
+        "push_devices", "question_messages", "questions", "quotes", "rate_limits",
+        "receipt_merchants", "rules_acceptances", "sales", "saved_replies", "service_items",
+        "service_marks", "service_reminders", "sessions", "shop_closed_dates", "shop_districts",
+        "shops", "sign_in_codes", "spec_records", "users", "value_estimates", "vehicles";
     `);
   }
 }
