@@ -2,6 +2,7 @@ import { type PhotoSize, photoSizeSchema } from '@chageun/domain/contracts/photo
 import { Injectable } from '@nestjs/common';
 import { Disk } from 'flydrive';
 import { FSDriver } from 'flydrive/drivers/fs';
+import { ApiError } from '../common/api-error.ts';
 import { Settings, type StorageSettings } from '../common/settings.ts';
 
 /** The photos' bytes, in a private folder or bucket. */
@@ -19,17 +20,21 @@ export class PhotoFiles {
       photoSizeSchema.options.map((size) =>
         disk.put(keyOf(id, size), jpegs[size], { contentType: 'image/jpeg' }),
       ),
-    );
+    ).catch(reportOutage);
   }
 
   async read(id: string, size: PhotoSize): Promise<Uint8Array> {
-    return (await this.disk).getBytes(keyOf(id, size));
+    return (await this.disk).getBytes(keyOf(id, size)).catch(reportOutage);
   }
 
   async remove(id: string): Promise<void> {
     const disk = await this.disk;
     await Promise.all(photoSizeSchema.options.map((size) => disk.delete(keyOf(id, size))));
   }
+}
+
+function reportOutage(cause: unknown): never {
+  throw new ApiError('unavailable', 'Photo storage cannot be reached', { cause, retryAfterSeconds: 5 });
 }
 
 function keyOf(id: string, size: PhotoSize): string {
@@ -51,6 +56,8 @@ async function openDisk(storage: StorageSettings): Promise<Disk> {
       credentials: { accessKeyId, secretAccessKey },
       visibility: 'private',
       supportsACL: false,
+      requestHandler: { connectionTimeout: 3_000, requestTimeout: 15_000, throwOnRequestTimeout: true },
+      maxAttempts: 2,
     }),
   );
 }

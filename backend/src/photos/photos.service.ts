@@ -102,7 +102,7 @@ export class PhotosService {
     const ids = urls.map(photoIdOf);
     await manager.update(
       PhotoEntity,
-      { holderKind: kind, holderId: id, id: Not(In(ids)) },
+      { holderKind: kind, holderId: id, senderId, id: Not(In(ids)) },
       { ...UNHELD, removeAt: this.endOfUnheldLife() },
     );
     if (ids.length === 0) return [];

@@ -4,7 +4,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import type { PhotoUploads } from '../../hooks/photos/usePhotoUploads';
 import { RADIUS, TOUCH_TARGET } from '../../theme/sizes';
 import { usePalette } from '../../theme/usePalette';
-import { Icon, Text, Touchable } from '../kit';
+import { Icon, Meter, Text, Touchable } from '../kit';
 import { PhotoSourceSheet } from './PhotoSourceSheet';
 import { PhotoTile, TILE_SIDE } from './PhotoTile';
 import { PhotoViewer } from './PhotoViewer';
@@ -50,6 +50,9 @@ export function PhotoTray({
                 ) : (
                   <PhotoTile url={photo.uri} label={t('photos.sending', { number })}>
                     <ActivityIndicator aria-hidden color={palette.onPhoto} />
+                    <View className="absolute inset-x-2 bottom-2">
+                      <Meter fraction={photo.sent} />
+                    </View>
                   </PhotoTile>
                 )}
               </Removable>

@@ -29,6 +29,7 @@ export function ReceiptCloseUp(closeUp: CloseUp): ReactElement {
   const [frame, setFrame] = useState<LayoutRectangle>();
   return (
     <View
+      testID="receipt-close-up"
       className="absolute inset-0 items-center justify-center"
       onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)}
     >

@@ -9,6 +9,8 @@ import { choosePhotos, offerCameraSettings, preparePhoto } from './choosePhotos'
 interface UnsentPhoto {
   key: string;
   uri: string;
+  /** How much has been sent, from 0 to 1. */
+  sent: number;
   failed: boolean;
   request: AbortController;
 }
@@ -46,8 +48,8 @@ export function usePhotoUploads({ urls, onChange, max = LIMITS.photosPerRecord }
   });
   const room = max - urls.length - unsent.length;
 
-  function setFailed({ key }: UnsentPhoto, failed: boolean): void {
-    setUnsent((photos) => photos.map((photo) => (photo.key === key ? { ...photo, failed } : photo)));
+  function update({ key }: UnsentPhoto, change: Partial<UnsentPhoto>): void {
+    setUnsent((photos) => photos.map((photo) => (photo.key === key ? { ...photo, ...change } : photo)));
   }
 
   function abandon({ key, request }: UnsentPhoto): void {
@@ -57,17 +59,20 @@ export function usePhotoUploads({ urls, onChange, max = LIMITS.photosPerRecord }
 
   async function send(photo: UnsentPhoto): Promise<void> {
     const { signal } = photo.request;
-    setFailed(photo, false);
+    update(photo, { failed: false, sent: 0 });
     const prepared = await preparePhoto(photo.uri);
     try {
       if (prepared) {
-        const { url } = await uploadPhoto(prepared.uri, { signal });
+        const { url } = await uploadPhoto(prepared.uri, {
+          signal,
+          onProgress: (sent) => update(photo, { sent }),
+        });
         latest.current.urls = [...latest.current.urls, url];
         latest.current.onChange([...latest.current.urls]);
       }
       abandon(photo);
     } catch (failure) {
-      setFailed(photo, true);
+      update(photo, { failed: true });
       if (!signal.aborted) toast.failure(failure);
     }
   }
@@ -78,6 +83,7 @@ export function usePhotoUploads({ urls, onChange, max = LIMITS.photosPerRecord }
     const photos = uris.map((uri) => ({
       key: randomUUID(),
       uri,
+      sent: 0,
       failed: false,
       request: new AbortController(),
     }));
