@@ -6,6 +6,7 @@ import {
   idSchema,
   instantSchema,
   pageOf,
+  pageQuerySchema,
   photoUrlSchema,
   text,
 } from './common.ts';
@@ -83,11 +84,7 @@ export const quoteReviewSchema = z.object({
 });
 export type QuoteReview = z.infer<typeof quoteReviewSchema>;
 
-const cursorSchema = z
-  .string()
-  .transform((cursor) => cursor.split('_'))
-  .pipe(z.tuple([instantSchema, idSchema]));
-const quoteQuerySchema = z.object({ status: quoteStatusSchema.optional(), cursor: cursorSchema.optional() });
+const quoteQuerySchema = pageQuerySchema.extend({ status: quoteStatusSchema.optional() });
 export type QuoteQuery = z.infer<typeof quoteQuerySchema>;
 
 const quotePageSchema = pageOf(quoteSchema).extend({ pendingCount: z.int() });

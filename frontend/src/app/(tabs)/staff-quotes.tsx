@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, Screen, Segmented, SplitView } from '../../components/kit';
+import { EmptyState, PagedRows, Screen, Segmented, SplitView } from '../../components/kit';
 import { QuoteReviewPane } from '../../components/quotes/QuoteReviewPane';
-import { QuoteRows } from '../../components/quotes/QuoteRows';
+import { QuoteRow } from '../../components/quotes/QuoteRow';
 import { useQuoteQueue } from '../../hooks/quotes/useQuoteQueue';
 
 export default function StaffQuotesScreen(): ReactElement {
@@ -17,12 +17,19 @@ export default function StaffQuotesScreen(): ReactElement {
       list={
         <Screen title={t('quotes.staff.title')} onRefresh={query.refetch}>
           <Segmented options={statuses} value={status} onChange={setStatus} />
-          <QuoteRows
+          <PagedRows
             query={query}
-            chosenId={chosenId}
-            onOpen={choose}
             empty={<EmptyState icon="check-all" message={t(`quotes.staff.empty.${status}`)} />}
-          />
+          >
+            {(quote) => (
+              <QuoteRow
+                key={quote.id}
+                quote={quote}
+                chosen={quote.id === chosenId}
+                onPress={() => choose(quote.id)}
+              />
+            )}
+          </PagedRows>
         </Screen>
       }
       detail={
@@ -30,6 +37,7 @@ export default function StaffQuotesScreen(): ReactElement {
           <QuoteReviewPane key={chosenId} id={chosenId} onBack={() => choose(undefined)} onSent={moveOn} />
         ) : null
       }
+      onClose={() => choose(undefined)}
       placeholder={<EmptyState icon="file-document-check-outline" message={t('quotes.staff.choose')} />}
     />
   );

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useQuotes } from '../../hooks/quotes/useQuotes';
 import { FLOATING_BUTTON_CLEARANCE } from '../../theme/sizes';
-import { EmptyState, FloatingButton, ScrollBody } from '../kit';
-import { QuoteRows } from './QuoteRows';
+import { EmptyState, FloatingButton, PagedRows, ScrollBody } from '../kit';
+import { QuoteRow } from './QuoteRow';
 
 /** An owner's quotes. It fills its parent, and brings its own scrolling and add button. */
 export function QuoteList(): ReactElement {
@@ -15,11 +15,14 @@ export function QuoteList(): ReactElement {
   return (
     <View className="flex-1">
       <ScrollBody onRefresh={query.refetch}>
-        <QuoteRows
+        <PagedRows
           query={query}
           empty={<EmptyState icon="file-document-check-outline" message={t('quotes.empty')} action={start} />}
-          onOpen={(id) => router.push({ pathname: '/quotes/[id]', params: { id } })}
-        />
+        >
+          {(quote) => (
+            <QuoteRow key={quote.id} quote={quote} onPress={() => router.push(`/quotes/${quote.id}`)} />
+          )}
+        </PagedRows>
         <View style={{ height: FLOATING_BUTTON_CLEARANCE / 2 }} />
       </ScrollBody>
       {query.data?.quotes.length !== 0 && <FloatingButton {...start} />}

@@ -9,6 +9,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useFieldArray, useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { offerPush } from '../../data/notifications';
 import { sendQuote } from '../../data/quotes';
 import {
   BLANK_LINE,
@@ -94,6 +95,7 @@ export function useQuoteForm(): QuoteFormModel {
   async function submit(checked: CheckedQuote): Promise<void> {
     if (!vehicleId) return;
     const { id } = await sendQuote({ ...checked, vehicleId });
+    void offerPush();
     setSent(true);
     clearDraft();
     router.replace({ pathname: '/quotes/[id]', params: { id } });

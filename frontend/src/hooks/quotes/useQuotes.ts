@@ -1,27 +1,24 @@
-import type { Quote, QuoteStatus } from '@chageun/domain/contracts/quotes';
+import type { Quote, QuotePage, QuoteStatus } from '@chageun/domain/contracts/quotes';
 import {
   useInfiniteQuery,
   type UseInfiniteQueryResult,
   useQuery,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { joinPages, PAGED } from '../../data/paging';
 import { fetchQuote, fetchQuotes, quoteKeys } from '../../data/quotes';
 import { useUser } from '../common/useUser';
 
 const POLL_MS = 10_000;
 
-export type QuotesQuery = UseInfiniteQueryResult<{ quotes: Quote[]; pendingCount: number }>;
+export type QuotesQuery = UseInfiniteQueryResult<QuotePage>;
 
 export function useQuotes(status?: QuoteStatus, enabled = true): QuotesQuery {
   return useInfiniteQuery({
     queryKey: quoteKeys.list(status),
     queryFn: ({ pageParam }) => fetchQuotes({ status, cursor: pageParam }),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
-    select: ({ pages }) => ({
-      quotes: pages.flatMap((page) => page.items),
-      pendingCount: pages[0]?.pendingCount ?? 0,
-    }),
+    ...PAGED,
+    select: joinPages,
     // An owner's list changes by itself only while something is pending.
     refetchInterval: ({ state }) =>
       status === 'pending' || state.data?.pages[0]?.pendingCount ? POLL_MS : false,
