@@ -156,6 +156,34 @@ export class InitialSchema1799280000000 implements MigrationInterface {
       CREATE INDEX "posts_of_unlisted_model" ON "posts"  ("unlisted_model", "created_at", "id") WHERE unlisted_model IS NOT NULL;
       CREATE INDEX "posts_of_model" ON "posts"  ("model_key", "created_at", "id") WHERE model_key IS NOT NULL;
       CREATE INDEX "posts_feed" ON "posts"  ("created_at", "id");
+      CREATE TABLE "enquiries" (
+        "id" uuid NOT NULL,
+        "owner_id" uuid NOT NULL,
+        "shop_id" uuid NOT NULL,
+        "vehicle_id" uuid,
+        "mileage_km" integer,
+        "contact_phone" text,
+        "answered" boolean NOT NULL DEFAULT false,
+        "seen" boolean NOT NULL DEFAULT false,
+        "updated_at" TIMESTAMP WITH TIME ZONE NOT NULL,
+        CONSTRAINT "PK_1516c8a887df94dc119a1db749e" PRIMARY KEY ("id")
+      );
+      CREATE INDEX "enquiries_of_vehicle" ON "enquiries"  ("vehicle_id");
+      CREATE INDEX "enquiries_of_shop" ON "enquiries"  ("shop_id", "updated_at", "id");
+      CREATE INDEX "enquiries_of_owner" ON "enquiries"  ("owner_id", "updated_at", "id");
+      CREATE TABLE "enquiry_messages" (
+        "id" uuid NOT NULL,
+        "enquiry_id" uuid NOT NULL,
+        "position" BIGSERIAL NOT NULL,
+        "author_id" uuid,
+        "author_role" text NOT NULL,
+        "body" text NOT NULL,
+        "images" text array NOT NULL,
+        "at" TIMESTAMP WITH TIME ZONE NOT NULL,
+        CONSTRAINT "PK_532b63660000c7a81ad6653db85" PRIMARY KEY ("id")
+      );
+      CREATE INDEX "enquiry_messages_of_author" ON "enquiry_messages"  ("author_id");
+      CREATE INDEX "enquiry_messages_in_order" ON "enquiry_messages"  ("enquiry_id", "position");
       CREATE TABLE "expenses" (
         "id" uuid NOT NULL,
         "vehicle_id" uuid NOT NULL,
@@ -508,6 +536,16 @@ export class InitialSchema1799280000000 implements MigrationInterface {
         FOREIGN KEY ("user_id") REFERENCES "users"("id") ON DELETE CASCADE ON UPDATE NO ACTION;
       ALTER TABLE "posts" ADD CONSTRAINT "FK_312c63be865c81b922e39c2475e"
         FOREIGN KEY ("author_id") REFERENCES "users"("id") ON DELETE SET NULL ON UPDATE NO ACTION;
+      ALTER TABLE "enquiries" ADD CONSTRAINT "FK_633baa4bfd232cc51fde36f6057"
+        FOREIGN KEY ("owner_id") REFERENCES "users"("id") ON DELETE CASCADE ON UPDATE NO ACTION;
+      ALTER TABLE "enquiries" ADD CONSTRAINT "FK_13240ed580cfa69fc0a8efe69fc"
+        FOREIGN KEY ("shop_id") REFERENCES "shops"("id") ON DELETE CASCADE ON UPDATE NO ACTION;
+      ALTER TABLE "enquiries" ADD CONSTRAINT "FK_ecae499b76965f0814b9c2aad82"
+        FOREIGN KEY ("vehicle_id") REFERENCES "vehicles"("id") ON DELETE SET NULL ON UPDATE NO ACTION;
+      ALTER TABLE "enquiry_messages" ADD CONSTRAINT "FK_a549936cce2219d64ccbea09507"
+        FOREIGN KEY ("enquiry_id") REFERENCES "enquiries"("id") ON DELETE CASCADE ON UPDATE NO ACTION;
+      ALTER TABLE "enquiry_messages" ADD CONSTRAINT "FK_1308f23bf8510fc74a61c5fb61a"
+        FOREIGN KEY ("author_id") REFERENCES "users"("id") ON DELETE SET NULL ON UPDATE NO ACTION;
       ALTER TABLE "expenses" ADD CONSTRAINT "FK_5fc8d9c2e4f6105eb9ccbae8f38"
         FOREIGN KEY ("vehicle_id") REFERENCES "vehicles"("id") ON DELETE CASCADE ON UPDATE NO ACTION;
       ALTER TABLE "log_versions" ADD CONSTRAINT "FK_037487668b73d7633f3191aa40e"
@@ -575,13 +613,14 @@ export class InitialSchema1799280000000 implements MigrationInterface {
   async down(runner: QueryRunner): Promise<void> {
     await runner.query(`
       DROP TABLE
-        "blocked_slots", "blocks", "bookings", "comments", "expenses", "flags",
-        "log_counters", "log_versions", "lookup_reports", "models", "muted_notifications",
-        "notifications", "odometer_entries", "photos", "posts", "push_deliveries",
-        "push_devices", "question_messages", "questions", "quotes", "rate_limits",
-        "receipt_merchants", "rules_acceptances", "sales", "saved_replies", "service_items",
-        "service_marks", "service_reminders", "sessions", "shop_closed_dates", "shop_districts",
-        "shops", "sign_in_codes", "spec_records", "users", "value_estimates", "vehicles";
+        "blocked_slots", "blocks", "bookings", "comments", "enquiries", "enquiry_messages",
+        "expenses", "flags", "log_counters", "log_versions", "lookup_reports", "models",
+        "muted_notifications", "notifications", "odometer_entries", "photos", "posts",
+        "push_deliveries", "push_devices", "question_messages", "questions", "quotes",
+        "rate_limits", "receipt_merchants", "rules_acceptances", "sales", "saved_replies",
+        "service_items", "service_marks", "service_reminders", "sessions", "shop_closed_dates",
+        "shop_districts", "shops", "sign_in_codes", "spec_records", "users", "value_estimates",
+        "vehicles";
     `);
   }
 }
