@@ -1,4 +1,5 @@
 import type { Edit } from '../contracts/log.ts';
+import { addDays, seoulDate } from './seoul-time.ts';
 
 /** What the server keeps of an entry's last write, also after a delete. */
 export interface EntryVersion {
@@ -34,5 +35,5 @@ export function acceptEdit(
 
 /** The server allows a day's slack, for a phone whose today is ahead of Seoul's. */
 export function latestLogDate(now: Date): string {
-  return new Date(now.getTime() + (9 + 24) * 3_600_000).toISOString().slice(0, 10);
+  return addDays(seoulDate(now), 1);
 }

@@ -60,7 +60,10 @@ export function changeWords({ unit }: Period, { totalKrw, before }: Breakdown): 
     return { direction: 'same', sentence: i18n.t('spending.nothingSpent') };
   const difference = totalKrw - before.totalKrw;
   const direction = difference === 0 ? 'same' : difference > 0 ? 'more' : 'less';
-  const names = { month: formatDate(before.start, 'month'), year: formatDate(before.start, 'year') };
+  const names = {
+    month: dayjs(before.start).locale(currentLocale()).format('MMMM'),
+    year: formatDate(before.start, 'year'),
+  };
   const sentence = i18n.t(`spending.change.${direction}`, {
     amount: formatWon(Math.abs(difference)),
     before: before.whole ? i18n.t(`spending.before.${unit}`, names) : i18n.t(`spending.soFar.${unit}`),

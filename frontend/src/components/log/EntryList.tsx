@@ -1,8 +1,8 @@
 import type { LogEntry } from '@chageun/domain/contracts/log';
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
-import { useCallback, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RefreshControl, View } from 'react-native';
+import { Keyboard, RefreshControl, View } from 'react-native';
 import { useLogStatus } from '../../hooks/log/useLogStatus';
 import { FLOATING_BUTTON_CLEARANCE } from '../../theme/sizes';
 import { usePalette } from '../../theme/usePalette';
@@ -14,6 +14,8 @@ import { SyncNotices } from './SyncNotices';
 
 interface EntryListProps {
   rows: readonly LogRow[];
+  /** What the rows are of, such as a period and a filter. When it changes, the list goes back to its top. */
+  subject: unknown;
   remarkOn: (entry: LogEntry) => string;
   /** The cards that head the list and scroll with it. */
   children: ReactNode;
@@ -29,13 +31,26 @@ const typeOf = ({ type }: LogRow): string => type;
 const FREE_POSITION = { disabled: true };
 
 /** Entries under sticky day bands. Only the rows in view are drawn. */
-export function EntryList({ rows, remarkOn, children, empty, footer }: EntryListProps): ReactElement {
+export function EntryList({
+  rows,
+  subject,
+  remarkOn,
+  children,
+  empty,
+  footer,
+}: EntryListProps): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
   const { unsent, refresh } = useLogStatus();
   const [refreshing, setRefreshing] = useState(false);
   const list = useRef<FlashListRef<LogRow>>(null);
   const pinBand = useRef<PinBand>(null);
+  const scrolled = useRef(false);
+
+  const subjectKey = JSON.stringify(subject);
+  useEffect(() => {
+    if (scrolled.current) list.current?.scrollToTop({ animated: false });
+  }, [subjectKey]);
 
   const renderRow = useCallback<ListRenderItem<LogRow>>(
     ({ item: row }) => {
@@ -60,6 +75,7 @@ export function EntryList({ rows, remarkOn, children, empty, footer }: EntryList
   );
 
   const followScroll = (offset: number): void => {
+    scrolled.current = offset > 0;
     const pastCards = offset > (list.current?.getFirstItemOffset() ?? 0);
     pinBand.current?.(pastCards ? (list.current?.getFirstVisibleIndex() ?? -1) : -1);
   };
@@ -72,6 +88,7 @@ export function EntryList({ rows, remarkOn, children, empty, footer }: EntryList
   return (
     <View className="flex-1">
       <FlashList
+        ref={list}
         testID="log-entries"
         data={rows}
         renderItem={renderRow}
@@ -81,7 +98,7 @@ export function EntryList({ rows, remarkOn, children, empty, footer }: EntryList
         scrollEventThrottle={16}
         maintainVisibleContentPosition={FREE_POSITION}
         keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
+        onScrollBeginDrag={() => Keyboard.dismiss()}
         refreshControl={
           <RefreshControl
             refreshing={refreshing}

@@ -38,7 +38,7 @@ export const EntryRow = memo(function EntryRow({
     expense?.quantity ? `${formatNumber(expense.quantity, 3)} ${expense.unit ?? ''}`.trim() : null,
     typeof expense?.odometerKm === 'number' && formatKm(expense.odometerKm),
   );
-  const detail = facts || (title === kind ? '' : kind);
+  const detail = facts || (title === kind || expense?.note ? '' : kind);
   const hasReceipt = Boolean(expense?.receiptImageUrl);
 
   const content = (

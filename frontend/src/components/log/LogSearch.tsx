@@ -14,7 +14,7 @@ export function LogSearchButton({ vehicle }: { vehicle: Vehicle }): ReactElement
   const open = useLogView(vehicle.id).filter !== null;
   return (
     <IconButton
-      icon={open ? 'magnify-close' : 'magnify'}
+      icon={open ? 'close' : 'magnify'}
       label={t(open ? 'log.search.close' : 'log.search.open')}
       onPress={() => changeLogView(vehicle.id, { filter: open ? null : NO_FILTER })}
     />

@@ -9,7 +9,7 @@ import { NO_FILTER } from '../../stores/logView';
 import { EFFICIENCY_UNIT, efficiencyWords } from '../../utils/efficiencyWords';
 import { formatKm, formatWon } from '../../utils/format';
 import { intervalTitle } from '../../utils/periodWords';
-import { Button, EmptyState, ErrorState, Skeleton, StatRow, type Stat } from '../kit';
+import { Button, EmptyState, ErrorState, Skeleton, StatRow, Text, type Stat } from '../kit';
 import { WaitingReceipts } from '../scan/WaitingReceipts';
 import { SpendingSummary } from '../spending/SpendingSummary';
 import { AddEntryButton } from './AddEntryButton';
@@ -62,6 +62,11 @@ function Overview({ vehicle, log }: PartProps): ReactElement {
       onOpenCategory={log.openCategory}
     >
       <StatRow stats={stats} />
+      {efficiency.kmPerUnit === null && efficiency.gap !== 'noFills' && (
+        <Text variant="caption" colour="muted" align="center">
+          {t(`spending.driving.gap.${energy}.${efficiency.gap}`)}
+        </Text>
+      )}
     </SpendingSummary>
   );
 }
@@ -104,10 +109,12 @@ export function LogTab({ vehicle }: { vehicle: Vehicle }): ReactElement {
     />
   );
   return (
-    <View className="flex-1">
+    // It reaches up to the tab bar, so that a pinned day band sits against it.
+    <View className="-mt-2 flex-1">
       {log.filter && <LogFilters vehicle={vehicle} filter={log.filter} onChange={log.setFilter} />}
       <EntryList
         rows={log.rows}
+        subject={[log.control.period, log.filter]}
         remarkOn={log.remarkOn}
         empty={hasEntries ? (log.filtering ? noMatch : undefined) : null}
         footer={hasEntries && !log.filtering && <Ending vehicle={vehicle} log={log} />}

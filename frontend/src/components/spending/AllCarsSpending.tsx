@@ -20,7 +20,7 @@ export function AllCarsSpending({ vehicles }: { vehicles: readonly Vehicle[] }):
     return <EmptyState icon="chart-bar" message={t('spending.allCars.empty')} action={action} />;
   }
   return (
-    <EntryList rows={rows} remarkOn={remarkOn}>
+    <EntryList rows={rows} subject={control.period} remarkOn={remarkOn}>
       <SpendingSummary control={control} breakdown={breakdown} onOpenCategory={openCategory}>
         <View role="group" aria-label={t('spending.allCars.byCar')} className="-my-1.5">
           {byCar.map(({ vehicle, amountKrw, percent }) => (

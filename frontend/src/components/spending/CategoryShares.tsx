@@ -30,7 +30,7 @@ export function CategoryShares({ shares, onOpen }: CategorySharesProps): ReactEl
   }));
   const nameWidth =
     Math.max(...rows.map(({ name }) => name.length)) * LETTER_WIDTH[useLocale()] * fontScale + 6;
-  const amountWidth = Math.max(...rows.map(({ amount }) => amount.length)) * DIGIT_WIDTH * fontScale;
+  const amountWidth = Math.max(...rows.map(({ amount }) => amount.length)) * DIGIT_WIDTH * fontScale + 4;
   return (
     <View className="-mx-2 -my-2">
       {rows.map(({ category, percent, name, amount }) => (

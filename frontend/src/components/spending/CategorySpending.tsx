@@ -37,13 +37,14 @@ export function CategorySpending({
     { label: t('spending.perEntry'), value: perEntryKrw === null ? '–' : formatWon(perEntryKrw) },
   ];
   return (
-    <EntryList rows={rows} remarkOn={remarkOn}>
+    <EntryList rows={rows} subject={control.period} remarkOn={remarkOn}>
       {search !== '' && <Notice icon="magnify" message={t('spending.matching', { search })} />}
       <Card size="summary" style={{ paddingVertical: 12 }}>
         <PeriodHeading control={control} breakdown={breakdown} />
         <SpendingChart
           label={t(`spending.trend.${unit}`)}
           intervals={trend}
+          current={trend.at(-1)}
           tickOf={trendTick}
           latest={control.latest}
           onOpen={control.show}

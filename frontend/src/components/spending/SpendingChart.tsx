@@ -14,6 +14,8 @@ interface SpendingChartProps {
   label: string;
   intervals: readonly IntervalSpend[];
   tickOf: (interval: Interval) => string;
+  /** The bar that stands out until another is tapped. */
+  current?: IntervalSpend;
   /** The last day that can be opened. */
   latest: string;
   onOpen: (unit: PeriodUnit, date: string) => void;

@@ -16,6 +16,7 @@ interface StackedBarsProps {
   label: string;
   intervals: readonly IntervalSpend[];
   tickOf: (interval: Interval) => string;
+  current?: IntervalSpend;
   chosen: IntervalSpend | undefined;
   onChoose: (interval: IntervalSpend) => void;
 }
@@ -36,7 +37,14 @@ const RISE = {
 } as const;
 
 /** Drawn in percentages of the width, so that it needs no measuring pass. Each column is a button that says its figures. */
-export function StackedBars({ label, intervals, tickOf, chosen, onChoose }: StackedBarsProps): ReactElement {
+export function StackedBars({
+  label,
+  intervals,
+  tickOf,
+  current,
+  chosen,
+  onChoose,
+}: StackedBarsProps): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
   const still = useReducedMotion();
@@ -48,6 +56,7 @@ export function StackedBars({ label, intervals, tickOf, chosen, onChoose }: Stac
     PLOT_HEIGHT,
     SMALLEST_STEP_KRW,
   );
+  const marked = chosen ?? current;
   const column = 100 / intervals.length;
   const bar = Math.min(WIDEST_BAR_PERCENT, column * 0.62);
   const tickEvery = width / fontScale / intervals.length < NARROWEST_TICK ? 2 : 1;
@@ -68,7 +77,7 @@ export function StackedBars({ label, intervals, tickOf, chosen, onChoose }: Stac
           height={Math.max(height * 0.75, height - SEGMENT_GAP)}
           rx={Math.min(3.5, height / 3)}
           fill={palette.category[category]}
-          opacity={chosen && chosen !== interval ? 0.35 : 1}
+          opacity={marked && marked !== interval ? 0.4 : 1}
         />
       );
     });
@@ -129,8 +138,8 @@ export function StackedBars({ label, intervals, tickOf, chosen, onChoose }: Stac
           >
             {(intervals.length - 1 - index) % tickEvery === 0 && (
               <Text
-                variant={interval === chosen ? 'captionStrong' : 'caption'}
-                colour={interval === chosen ? 'text' : 'muted'}
+                variant={interval === marked ? 'captionStrong' : 'caption'}
+                colour={interval === marked ? 'text' : 'muted'}
                 align="center"
                 maxFontSizeMultiplier={1.1}
                 style={[styles.tick, styles.underBar]}
