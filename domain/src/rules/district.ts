@@ -9,6 +9,8 @@ export interface Area extends District {
   spellings: string[][];
 }
 
+// A whole province can have thousands of shops. Past this many, its districts are offered instead.
+const SHOPS_WORTH_LISTING = 500;
 const UNIT = /^(.+?)(특별자치[시도]|통합특별시|특별시|광역시|특례시|[시도군구읍면동])$/;
 const UNIT_IN_ENGLISH: Record<string, string[]> = {
   시: ['si', 'city'],
@@ -115,8 +117,12 @@ function busiestFirst(a: Area, b: Area): number {
 
 /** Every area that the words can mean. More than one calls for a choice. */
 export function areasNamed(typed: string, areas: readonly Area[]): Area[] {
-  const inFull = areas.find(({ name }) => name === typed);
-  return inFull ? [inFull] : spelledBy(typed, areas, false);
+  // A name exactly as it was offered settles a choice.
+  const inFull = areas.filter(({ name, nameEn }) => typed === name || typed === nameEn);
+  const named = inFull.length === 1 ? inFull : spelledBy(typed, areas, false);
+  const [only, another] = named;
+  if (!only || another || only.shopCount <= SHOPS_WORTH_LISTING) return named;
+  return areas.filter(({ name }) => only.districts.includes(name)).sort(busiestFirst);
 }
 
 /** Areas for words that are still being typed. With no words, the districts that have most shops. */

@@ -1,0 +1,4 @@
+export interface Dialler {
+  /** Rejects on a device that makes no calls. */
+  dial(phone: string): Promise<unknown>;
+}
