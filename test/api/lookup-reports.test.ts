@@ -38,9 +38,16 @@ test('a report records its sender, and an empty model when nothing was found', a
   expect((await report('99가9999')).returnedModel).toBe('');
 });
 
-test('sending a report again replaces it', async () => {
-  const first = await report('123가4567');
-  expect(await report('123가4567', { note: '2020년식' })).toEqual({ ...first, note: '2020년식' });
+test('sending a report again replaces it and its photo', async () => {
+  const imageUrl = await uploadPlainPhoto(owner);
+  const first = await report('123가4567', { imageUrl });
+  expect(await report('123가4567', { imageUrl })).toEqual(first);
+  expect(await report('123가4567', { note: '2020년식' })).toEqual({
+    ...first,
+    note: '2020년식',
+    imageUrl: null,
+  });
+  expect(await canSeePhoto(owner, imageUrl)).toBe(false);
   expect((await engineer.call(routes.list, { query: {} })).openCount).toBe(1);
 });
 

@@ -1,13 +1,19 @@
 import { randomUUID } from 'node:crypto';
+import { bookingRoutes } from '@chageun/domain/contracts/bookings';
 import { catalogueRoutes } from '@chageun/domain/contracts/catalogue';
 import { logRoutes } from '@chageun/domain/contracts/log';
+import { questionRoutes } from '@chageun/domain/contracts/questions';
+import { quoteRoutes } from '@chageun/domain/contracts/quotes';
+import { valueRoutes } from '@chageun/domain/contracts/value';
 import { vehicleRoutes } from '@chageun/domain/contracts/vehicles';
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
 import { models } from '../../backend/src/operator/kinds/models.ts';
 import { importRows } from '../../dev/import-rows.ts';
 import { addCar, AVANTE, loadCatalogue } from '../support/cars.ts';
 import { addExpense } from '../support/log.ts';
+import { hasPhotoFiles, uploadPlainPhoto } from '../support/plain-photo.ts';
 import { type Person, startTestServer, type TestServer } from '../support/server.ts';
+import { addShop, book, slotAt } from '../support/shops.ts';
 
 let server: TestServer;
 let owner: Person;
@@ -151,4 +157,38 @@ test("another owner's car answers like a missing one", async () => {
   }
   expect((await other.call(vehicleRoutes.list, {})).items).toEqual([car]);
   expect((await owner.call(vehicleRoutes.list, {})).items).toEqual([]);
+});
+
+test('deleting a car removes its records and photo files, and cancels its future bookings', async () => {
+  const [{ id: vehicleId }, kept] = [await addCar(owner), await addCar(owner, { plate: '11가1111' })];
+  const photos = await Promise.all([1, 2, 3].map(() => uploadPlainPhoto(owner)));
+  await addExpense(owner, { vehicleId, date: '2027-04-01', receiptImageUrl: photos[0] });
+  await owner.call(questionRoutes.create, {
+    body: { vehicleId, category: 'other', body: '소리가 나요', images: [photos[1]] },
+  });
+  await owner.call(quoteRoutes.create, {
+    body: { vehicleId, lines: [{ item: '와이퍼', priceKrw: 30_000 }], imageUrl: photos[2] },
+  });
+  await owner.call(valueRoutes.get, { params: { id: vehicleId } });
+  const booking = await book(owner, {
+    shopId: (await addShop(server)).id,
+    vehicleId,
+    slotStart: slotAt('2027-04-05', 10),
+  });
+  const rowsLeft = () =>
+    Promise.all(
+      ['expenses', 'questions', 'quotes', 'value_estimates'].map(
+        async (table) =>
+          (await server.database.query(`SELECT FROM ${table} WHERE vehicle_id = $1`, [vehicleId])).length,
+      ),
+    );
+  expect(await rowsLeft()).toEqual([1, 1, 1, 1]);
+
+  await owner.call(vehicleRoutes.remove, { params: { id: vehicleId } });
+  await server.runQueued();
+  expect(await rowsLeft()).toEqual([0, 0, 0, 0]);
+  for (const photo of photos) expect(await hasPhotoFiles(server, photo)).toBe(false);
+  const shop = await server.signIn('shop', { shopId: booking.shopId });
+  expect((await shop.call(bookingRoutes.get, { params: { id: booking.id } })).status).toBe('cancelled');
+  expect((await owner.call(vehicleRoutes.list, {})).items).toEqual([kept]);
 });

@@ -57,6 +57,13 @@ export class LookupReportsService {
     const { plate, correctModel, note, imageUrl = null } = draft;
     const returnedModel = draft.returnedModel ?? (await this.catalogue.findSpec(plate))?.model ?? '';
     return this.database.transaction(async (manager) => {
+      const earlier = await manager.findOneBy(LookupReportEntity, {
+        senderId: sender.id,
+        plate,
+        status: 'open',
+      });
+      if (earlier && earlier.imageUrl !== imageUrl)
+        await this.photos.erase(manager, PHOTO_HOLDER, [earlier.id]);
       const [{ id }] = await manager.query<[{ id: string }]>(
         `INSERT INTO lookup_reports (sender_id, plate, returned_model, correct_model, note, image_url, created_at)
          VALUES ($1, $2, $3, $4, $5, $6, $7)

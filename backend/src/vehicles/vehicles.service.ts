@@ -1,7 +1,7 @@
 import { LIMITS } from '@chageun/domain/contracts/limits';
 import type { Vehicle, VehicleChanges, VehicleDraft } from '@chageun/domain/contracts/vehicles';
 import { latestModelYear } from '@chageun/domain/rules/model-year';
-import { seoulDate } from '@chageun/domain/rules/seoul-clock';
+import { addDays, seoulDate } from '@chageun/domain/rules/seoul-time';
 import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
 import { UsersService } from '../auth/users.service.ts';
@@ -13,8 +13,6 @@ import { isUniqueViolation } from '../database/errors.ts';
 import { VehicleEntity } from './vehicle.entity.ts';
 
 type RemovalStep = (manager: EntityManager, vehicle: Vehicle) => Promise<unknown>;
-
-const DAY_MS = 86_400_000;
 
 @Injectable()
 export class VehiclesService {
@@ -134,7 +132,7 @@ export class VehiclesService {
 
   private refuseFuture({ year, startOdometerDate }: VehicleChanges): void {
     // A day's slack, for a phone whose today is ahead of Seoul's.
-    const tomorrow = seoulDate(new Date(this.clock.now().getTime() + DAY_MS));
+    const tomorrow = addDays(seoulDate(this.clock.now()), 1);
     if (startOdometerDate && startOdometerDate > tomorrow) throw inTheFuture('startOdometerDate');
     if (year && year > latestModelYear(tomorrow)) throw inTheFuture('year');
   }

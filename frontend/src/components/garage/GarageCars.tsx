@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { useLocale } from '../../i18n';
 import { carAddress } from '../../utils/carLinks';
 import { dotted } from '../../utils/format';
+import { NextBookingCard } from '../bookings/NextBookingCard';
 import { Button, Card, CarDrawing, ListRow, SectionTitle, Text } from '../kit';
 import { OpenReports } from '../reports/OpenReports';
 import { CarCard } from './CarCard';
@@ -39,6 +40,7 @@ export function GarageCars({ cars }: { cars: readonly Vehicle[] }): ReactElement
   return (
     <>
       {cars.map((car) => car.status === 'active' && <CarCard key={car.id} vehicle={car} />)}
+      <NextBookingCard />
       <OpenReports />
       {cars.length > 1 && (
         <Card style={styles.rows}>

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { type DefaultValues, type FieldValues, useForm, type UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
 import { useDraft } from './useDraft';
@@ -9,8 +9,9 @@ export function useDraftForm<Values extends FieldValues, Checked extends FieldVa
   key: string,
   schema: z.ZodType<Checked, Values>,
   blank: Values,
-): { form: UseFormReturn<Values, unknown, Checked>; clearDraft: () => void } {
-  const { draft, updateDraft, clearDraft } = useDraft(key, blank);
+): { form: UseFormReturn<Values, unknown, Checked>; hasDraft: boolean; clearDraft: () => void } {
+  const [firstBlank] = useState(blank);
+  const { draft, updateDraft, clearDraft } = useDraft(key, firstBlank);
   const form = useForm<Values, unknown, Checked>({
     resolver: zodResolver(schema),
     defaultValues: draft as DefaultValues<Values>,
@@ -21,5 +22,5 @@ export function useDraftForm<Values extends FieldValues, Checked extends FieldVa
       subscribe({ formState: { values: true }, callback: ({ name, values }) => name && updateDraft(values) }),
     [subscribe, updateDraft],
   );
-  return { form, clearDraft };
+  return { form, hasDraft: draft !== firstBlank, clearDraft };
 }
