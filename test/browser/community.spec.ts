@@ -8,7 +8,7 @@ import { DESKTOP, expect, test } from './support/test.ts';
 
 const MARKUP = '<img src=x onerror=alert(1)> **굵게** {{name}}';
 
-test('a first post needs the rules, survives a failed send, and is edited and deleted', async ({
+test('a first post needs the rules, is posted once after a lost reply, and is edited and deleted', async ({
   open,
   server,
 }) => {
@@ -25,7 +25,7 @@ test('a first post needs the rules, survives a failed send, and is edited and de
   await page.getByRole('button', { name: '사진 추가' }).click();
   await givePhotos(page, '앨범에서 고르기', await plainPhoto());
   await page.waitForResponse('**/photos');
-  await page.route('**/posts', (route) => route.abort(), { times: 1 });
+  await page.route('**/posts', (route) => route.fetch().then(() => route.abort()), { times: 1 });
   await press(page, '올리기');
   await expect(page.getByText(/연결/)).toBeVisible();
 
@@ -45,6 +45,11 @@ test('a first post needs the rules, survives a failed send, and is edited and de
   await press(page, '삭제');
   await press(page.getByRole('dialog', { name: '글을 삭제할까요?' }), '삭제');
   await expect(page.getByText('아직 글이 없어요')).toBeVisible();
+  await press(page, '글쓰기');
+  await expect(field(page, '제목')).toHaveValue('');
+  await field(page, '제목').fill('쓰다 만 글');
+  await press(page, '쓰던 내용 버리기');
+  await press(page, '버리기');
   await press(page, '글쓰기');
   await expect(field(page, '제목')).toHaveValue('');
 });

@@ -67,8 +67,9 @@ export class CommentsService {
          ON CONFLICT (id) DO NOTHING RETURNING id`,
         [id, postId, authorId, body, this.clock.now()],
       );
-      // A comment sent again may have been corrected in between.
-      if (added.length === 0) return this.rewrite(manager, authorId, id, body);
+      const stored = await this.require(authorId, id, manager);
+      if (stored.authorId !== authorId || stored.postId !== postId) throw notFound('comment');
+      if (added.length === 0) return stored;
       if (post.authorId && post.authorId !== authorId && (await this.find(post.authorId, id, manager))) {
         await this.notifications.notify(manager, {
           userId: post.authorId,
@@ -77,12 +78,16 @@ export class CommentsService {
           text: NEW_COMMENT_TEXT,
         });
       }
-      return this.require(authorId, id, manager);
+      return stored;
     });
   }
 
   update(authorId: string, id: string, body: string): Promise<Comment> {
-    return this.database.transaction((manager) => this.rewrite(manager, authorId, id, body));
+    return this.database.transaction(async (manager) => {
+      await lockForEdit(manager, CommentEntity, { id, authorId });
+      await manager.update(CommentEntity, id, { body, edited: true });
+      return this.require(authorId, id, manager);
+    });
   }
 
   async remove(authorId: string, id: string): Promise<void> {
@@ -113,16 +118,5 @@ export class CommentsService {
       [viewerId, id],
     );
     return comment;
-  }
-
-  private async rewrite(
-    manager: EntityManager,
-    authorId: string,
-    id: string,
-    body: string,
-  ): Promise<Comment> {
-    const before = await lockForEdit(manager, CommentEntity, { id, authorId });
-    if (before.body !== body) await manager.update(CommentEntity, id, { body, edited: true });
-    return this.require(authorId, id, manager);
   }
 }

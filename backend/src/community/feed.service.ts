@@ -10,6 +10,7 @@ import { seenBy, writingFrom } from './writing-columns.ts';
 
 const PAGE_SIZE = 20;
 const TABLES = 'posts LEFT JOIN models ON models.key = posts.model_key';
+const NEWEST_POSTS = 'posts.created_at >= (SELECT created_at FROM posts ORDER BY 1 DESC OFFSET 3000 LIMIT 1)';
 
 function postFor(viewer: string): string {
   const comments = `FROM comments WHERE post_id = posts.id AND ${seenBy('comments', viewer)}`;
@@ -28,25 +29,36 @@ export class FeedService {
   ) {}
 
   async page(viewerId: string, { model, search, author }: FeedFilter, cursor?: string): Promise<Page<Post>> {
-    const values = new SqlValues();
-    const viewer = values.add(viewerId);
     const listed = model && (await this.catalogue.findModel(model));
-    return selectPage<Post>(this.database.manager, {
-      columns: postFor(viewer),
-      from: TABLES,
-      where: [
-        seenBy('posts', viewer),
-        author && `posts.author_id = ${viewer}`,
-        listed
-          ? `posts.model_key = ${values.add(listed.key)}`
-          : model && `posts.unlisted_model = ${values.add(model)}`,
-        search && containing(searchTerms(search), values),
-      ],
-      values,
-      orderBy: ['posts.created_at', 'posts.id'],
-      size: PAGE_SIZE,
-      cursor,
-    });
+    const terms = searchTerms(search ?? '');
+    const among = (candidates: (values: SqlValues) => string): Promise<Page<Post>> => {
+      const values = new SqlValues();
+      const viewer = values.add(viewerId);
+      return selectPage<Post>(this.database.manager, {
+        columns: postFor(viewer),
+        from: TABLES,
+        where: [
+          candidates(values),
+          seenBy('posts', viewer),
+          author && `posts.author_id = ${viewer}`,
+          listed
+            ? `posts.model_key = ${values.add(listed.key)}`
+            : model && `posts.unlisted_model = ${values.add(model)}`,
+          ...terms.map((term) => `strpos(posts.search_text, ${values.add(term)}) > 0`),
+        ],
+        values,
+        orderBy: ['posts.created_at', 'posts.id'],
+        size: PAGE_SIZE,
+        cursor,
+      });
+    };
+    if (!search) return among(() => 'true');
+    if (terms.length === 0) return { items: [], nextCursor: null };
+    // A common word fills its page from the newest posts, where the index would fetch and sort every match.
+    const newest = await among(() => NEWEST_POSTS);
+    return newest.nextCursor
+      ? newest
+      : among((values) => `posts.search_grams @> ${values.add(terms.flatMap(searchGrams))}`);
   }
 
   async find(viewerId: string, id: string, manager = this.database.manager): Promise<Post | undefined> {
@@ -62,11 +74,4 @@ export class FeedService {
     if (!post) throw notFound('post');
     return post;
   }
-}
-
-/** The index finds the posts that have every pair of letters, and the text then shows whether they are in order. */
-function containing(terms: string[], values: SqlValues): string {
-  if (terms.length === 0) return 'false';
-  const inText = terms.map((term) => `strpos(posts.search_text, ${values.add(term)}) > 0`);
-  return [`posts.search_grams @> ${values.add(terms.flatMap(searchGrams))}`, ...inText].join(' AND ');
 }

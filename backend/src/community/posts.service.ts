@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { isDeepStrictEqual } from 'node:util';
 import type { Post, PostDraft } from '@chageun/domain/contracts/community';
 import { searchable, searchGrams } from '@chageun/domain/rules/post-search';
 import { Injectable } from '@nestjs/common';
@@ -53,13 +52,23 @@ export class PostsService {
     return this.database.transaction(async (manager) => {
       const post = { id, authorId, createdAt: this.clock.now(), ...(await this.contentOf(draft, manager)) };
       await manager.createQueryBuilder().insert().into(PostEntity).values(post).orIgnore().execute();
-      // A post sent again may have been corrected in between.
-      return this.rewrite(manager, authorId, id, draft);
+      const stored = await this.feed.require(authorId, id, manager);
+      if (stored.authorId !== authorId) throw notFound('post');
+      await this.photos.attach(manager, { kind: PHOTO_HOLDER, id }, authorId, stored.images);
+      return stored;
     });
   }
 
   update(authorId: string, id: string, changes: Partial<PostDraft>): Promise<Post> {
-    return this.database.transaction((manager) => this.rewrite(manager, authorId, id, changes));
+    return this.database.transaction(async (manager) => {
+      const before = await lockForEdit(manager, PostEntity, { id, authorId });
+      const { title, body, images } = before;
+      const model = before.modelKey ?? before.unlistedModel;
+      const after = await this.contentOf({ title, body, images, model, ...changes }, manager);
+      await manager.update(PostEntity, id, { ...after, edited: true });
+      await this.photos.attach(manager, { kind: PHOTO_HOLDER, id }, authorId, after.images);
+      return this.feed.require(authorId, id, manager);
+    });
   }
 
   async remove(authorId: string, id: string): Promise<void> {
@@ -69,28 +78,6 @@ export class PostsService {
       await this.photos.erase(manager, PHOTO_HOLDER, [id]);
       await this.notifications.withdraw(manager, authorId, [`/posts/${id}`]);
     });
-  }
-
-  private async rewrite(
-    manager: EntityManager,
-    authorId: string,
-    id: string,
-    changes: Partial<PostDraft>,
-  ): Promise<Post> {
-    const { title, body, images, modelKey, unlistedModel } = await lockForEdit(manager, PostEntity, {
-      id,
-      authorId,
-    });
-    const before = { title, body, images, modelKey, unlistedModel };
-    const { searchText, searchGrams, ...after } = await this.contentOf(
-      { title, body, images, model: modelKey ?? unlistedModel, ...changes },
-      manager,
-    );
-    if (!isDeepStrictEqual(before, after)) {
-      await manager.update(PostEntity, id, { ...after, searchText, searchGrams, edited: true });
-    }
-    await this.photos.attach(manager, { kind: PHOTO_HOLDER, id }, authorId, after.images);
-    return this.feed.require(authorId, id, manager);
   }
 
   private async contentOf(

@@ -4,7 +4,7 @@ import type { DataSource } from 'typeorm';
 import { readDatabaseUrl } from '../common/settings.ts';
 import { openDatabase } from '../database/data-source.ts';
 import type { CsvFormat } from './csv-file.ts';
-import { importFile, type ImportOptions } from './importer.ts';
+import { importFile } from './importer.ts';
 import { models } from './kinds/models.ts';
 import { sales } from './kinds/sales.ts';
 import { serviceItems } from './kinds/service-items.ts';
@@ -18,27 +18,28 @@ const PROGRESS_EVERY_MS = 2_000;
 
 const figure = (count: number): string => count.toLocaleString('en-US');
 
-function progressPrinter(): ImportOptions['onProgress'] {
-  let printedAt = performance.now();
-  return (rows, fractionRead) => {
-    if (performance.now() - printedAt < PROGRESS_EVERY_MS) return;
-    printedAt = performance.now();
-    console.error(`Checked ${figure(rows)} rows (${Math.floor(fractionRead * 100)}%)`);
-  };
-}
-
 async function runImport(
   database: DataSource,
   kind: keyof typeof KINDS,
   file: string,
   format: CsvFormat,
 ): Promise<string> {
+  let progress = 'Opening the file';
+  const onProgress = (rows: number, fractionRead: number): void => {
+    progress =
+      fractionRead < 1
+        ? `Checked ${figure(rows)} rows (${Math.floor(fractionRead * 100)}%)`
+        : `Saving ${figure(rows)} rows`;
+  };
+  const ticker = setInterval(() => console.error(progress), PROGRESS_EVERY_MS);
   try {
-    const options = { ...format, onProgress: progressPrinter() };
+    const options = { ...format, onProgress };
     const { rows, added, changed } = await importFile(database, KINDS[kind], resolve(file), options);
     return `Imported ${kind}: ${figure(rows)} read, ${figure(added)} added, ${figure(changed)} changed.`;
   } catch (error) {
     throw error instanceof Refusal ? new Refusal(`${error.message}\nNothing was imported.`) : error;
+  } finally {
+    clearInterval(ticker);
   }
 }
 

@@ -34,7 +34,7 @@ export class StagingTable {
       client.query(copyFrom('COPY staged FROM STDIN')),
     );
     await this.manager.query(
-      `SET LOCAL work_mem = '128MB'; ANALYZE staged ("${this.kind.identity.join('", "')}")`,
+      `SET LOCAL work_mem = '128MB'; SET LOCAL jit = off; ANALYZE staged ("${this.kind.identity.join('", "')}")`,
     );
   }
 

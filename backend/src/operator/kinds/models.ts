@@ -11,17 +11,26 @@ const bodyType = choice<BodyType>({
   van: ['minivan', 'mpv', '밴', '미니밴', '승합'],
 });
 
-/** Cars saved before their model was listed get their guide and value once it is. */
-async function linkUnlistedCars(manager: EntityManager): Promise<void> {
+/** Cars saved before their model was listed get their guide and value once it is, and posts join its feed. */
+async function linkUnlisted(manager: EntityManager): Promise<void> {
   const models = await new CatalogueService(manager.dataSource).matcher(manager);
-  const unlisted = await manager.query<{ id: string; maker: string; model: string }[]>(
-    'SELECT id, maker, model FROM vehicles WHERE model_key IS NULL FOR NO KEY UPDATE',
-  );
-  await manager.query(
-    `UPDATE vehicles SET model_key = link.key FROM unnest($1::uuid[], $2::text[]) AS link (id, key)
-     WHERE vehicles.id = link.id AND link.key IS NOT NULL`,
-    [unlisted.map(({ id }) => id), unlisted.map((car) => models.match(car.model, car.maker)?.key ?? null)],
-  );
+  for (const [table, names] of [
+    ['vehicles', 'maker, model'],
+    ['posts', `'' AS maker, unlisted_model AS model`],
+  ]) {
+    const unlisted = await manager.query<{ id: string; maker: string; model: string }[]>(
+      `SELECT * FROM (SELECT id, ${names} FROM ${table} WHERE model_key IS NULL) named
+       WHERE model IS NOT NULL FOR NO KEY UPDATE`,
+    );
+    await manager.query(
+      `UPDATE ${table} SET model_key = link.key FROM unnest($1::uuid[], $2::text[]) AS link (id, key)
+       WHERE ${table}.id = link.id AND link.key IS NOT NULL`,
+      [
+        unlisted.map(({ id }) => id),
+        unlisted.map(({ maker, model }) => models.match(model, maker)?.key ?? null),
+      ],
+    );
+  }
 }
 
 export const models = importKind({
@@ -45,5 +54,5 @@ export const models = importKind({
     aliases: row.aliases ?? [],
     body_type: row.bodyType ?? 'sedan',
   }),
-  afterwards: linkUnlistedCars,
+  afterwards: linkUnlisted,
 });

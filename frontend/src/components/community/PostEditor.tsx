@@ -2,14 +2,14 @@ import type { Post } from '@chageun/domain/contracts/community';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePostEditor } from '../../hooks/community/usePostEditor';
-import { Button, Chip, ChipRow, FormField, Screen, SectionTitle } from '../kit';
+import { Button, Chip, ChipRow, FormField, IconButton, Screen, SectionTitle } from '../kit';
 import { PhotoTray } from '../photos/PhotoTray';
 import { ModelChips } from './ModelChips';
 import { RulesSheet } from './RulesSheet';
 
 export function PostEditor({ post, startingModel }: { post?: Post; startingModel?: string }): ReactElement {
   const { t } = useTranslation();
-  const { control, model, setModel, uploads, rules, send, isSending } = usePostEditor(
+  const { control, model, setModel, uploads, rules, send, isSending, discard } = usePostEditor(
     post,
     startingModel ?? null,
   );
@@ -17,6 +17,11 @@ export function PostEditor({ post, startingModel }: { post?: Post; startingModel
     <Screen
       title={t(post ? 'community.editor.editTitle' : 'community.write')}
       back="/community"
+      actions={
+        discard && (
+          <IconButton icon="trash-can-outline" label={t('community.editor.discard')} onPress={discard} />
+        )
+      }
       footer={
         <Button
           label={t(post ? 'common.save' : 'community.editor.publish')}

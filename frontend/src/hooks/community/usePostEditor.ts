@@ -1,12 +1,14 @@
 import type { Post } from '@chageun/domain/contracts/community';
 import { useMutation } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
+import { useEffect } from 'react';
 import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { savePost } from '../../data/community';
 import { offerPush } from '../../data/notifications';
 import { blankPost, postFormSchema, type PostValues, valuesOfPost } from '../../forms/post';
-import { toast } from '../../stores/feedback';
+import { confirm, toast } from '../../stores/feedback';
 import { goBack } from '../../utils/navigation';
 import { useDraftForm } from '../common/useDraftForm';
 import { type PhotoUploads, usePhotoUploads } from '../photos/usePhotoUploads';
@@ -20,22 +22,33 @@ interface PostEditorModel {
   rules: RulesGate;
   send: () => void;
   isSending: boolean;
+  /** Null while there is no draft. */
+  discard: (() => void) | null;
 }
 
 export function usePostEditor(post: Post | undefined, startingModel: string | null): PostEditorModel {
   const { t } = useTranslation();
   const rules = useRulesGate();
-  const { form, clearDraft } = useDraftForm(
+  const { form, hasDraft, clearDraft } = useDraftForm(
     `post:${post?.id ?? 'new'}`,
     postFormSchema,
     post ? valuesOfPost(post) : blankPost(startingModel),
   );
-  const { control } = form;
+  const { control, subscribe, setValue } = form;
+  // Each wording has its own id: a retry repeats it, and a rewritten draft is never mistaken for a retry.
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback: ({ name }) => name && name !== 'id' && setValue('id', randomUUID()),
+      }),
+    [subscribe, setValue],
+  );
   const { field: model } = useController({ control, name: 'model' });
   const { field: images } = useController({ control, name: 'images' });
   const uploads = usePhotoUploads({ urls: images.value, onChange: images.onChange });
   const sending = useMutation({
-    mutationFn: ({ id, ...draft }: PostValues) => savePost(id, draft, !post),
+    mutationFn: ({ id, ...draft }: PostValues) => savePost(post?.id ?? id, draft, !post),
     onError: toast.failure,
     onSuccess: () => {
       clearDraft();
@@ -46,7 +59,21 @@ export function usePostEditor(post: Post | undefined, startingModel: string | nu
 
   function send(values: PostValues): void {
     const leave = post ? goBack : router.replace;
-    rules.whenAccepted(() => sending.mutate(values, { onSuccess: () => leave(`/posts/${values.id}`) }));
+    rules.whenAccepted(() =>
+      sending.mutate(values, { onSuccess: () => leave(`/posts/${post?.id ?? values.id}`) }),
+    );
+  }
+
+  async function discard(): Promise<void> {
+    const confirmed = await confirm({
+      title: t('common.leave.title'),
+      confirmLabel: t('common.leave.discard'),
+      cancelLabel: t('common.leave.stay'),
+      destructive: true,
+    });
+    if (!confirmed) return;
+    clearDraft();
+    goBack('/community');
   }
 
   return {
@@ -57,5 +84,6 @@ export function usePostEditor(post: Post | undefined, startingModel: string | nu
     rules,
     send: () => void form.handleSubmit(send)(),
     isSending: sending.isPending,
+    discard: hasDraft ? () => void discard() : null,
   };
 }

@@ -35,6 +35,7 @@ export const community = {
     title: 'Title',
     body: 'Your question or tip',
     bodyExample: 'Say what happens, since when, and what you have tried.',
+    discard: 'Discard draft',
     publish: 'Post',
     published: 'Posted.',
     saved: 'Changes saved.',

@@ -37,6 +37,7 @@ export const community: Korean<typeof english> = {
     title: '제목',
     body: '내용',
     bodyExample: '언제부터 어떤 일이 있었는지, 무엇을 해 봤는지 적어 주세요.',
+    discard: '쓰던 내용 버리기',
     publish: '올리기',
     published: '글을 올렸어요.',
     saved: '글을 수정했어요.',
