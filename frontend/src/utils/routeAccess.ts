@@ -3,7 +3,7 @@ import { homeOf, TABS_OF_ROLE } from './tabs';
 
 const OPEN_TO_ALL = /^(sign-in|legal\/|\+not-found)/;
 const FOR_OWNERS =
-  /^(cars|scan|expense|odometer-reading|spending|ask|posts|questions|quotes|reports|blocked-users)(\/|$)/;
+  /^(cars|scan|expense|odometer-reading|spending|ask|shop|(bookings|enquiries)\/(new|index)|posts|questions|quotes|reports|blocked-users)(\/|$)/;
 const TAB_NAMES = new Set<string>(Object.values(TABS_OF_ROLE).flatMap((tabs) => tabs.map((tab) => tab.name)));
 
 /** Where to send someone who may not see a route, or null if they may. The server checks again. */
