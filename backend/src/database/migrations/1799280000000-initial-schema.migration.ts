@@ -384,9 +384,11 @@ export class InitialSchema1799280000000 implements MigrationInterface {
       CREATE INDEX "questions_of_vehicle" ON "questions"  ("vehicle_id");
       CREATE INDEX "questions_first_answered" ON "questions"  ("first_answered_at");
       CREATE INDEX "questions_search" ON "questions" USING gin ("search_grams");
-      CREATE INDEX "questions_answered_by" ON "questions"  ("answered_by", "status");
-      CREATE INDEX "questions_claimed_by" ON "questions"  ("claimed_by", "status");
+      CREATE INDEX "questions_answered_by" ON "questions"  ("answered_by", "updated_at", "id");
+      CREATE INDEX "questions_claimed_by" ON "questions"  ("claimed_by");
       CREATE INDEX "questions_done" ON "questions"  ("updated_at", "id") WHERE status <> 'open';
+      CREATE INDEX "questions_unsafe" ON "questions"  ("status", "queued_at", "id") WHERE danger_signs <> '{}';
+      CREATE INDEX "questions_taken" ON "questions"  ("queued_at", "id") WHERE status = 'open' AND (claimed_by IS NOT NULL OR answered_by IS NOT NULL);
       CREATE INDEX "questions_waiting" ON "questions"  ("queued_at", "id") WHERE status = 'open';
       CREATE INDEX "questions_of_owner" ON "questions"  ("owner_id", "updated_at", "id");
       CREATE TABLE "saved_replies" (
