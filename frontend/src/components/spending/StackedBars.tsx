@@ -1,9 +1,9 @@
 import type { Interval } from '@chageun/domain/rules/periods';
 import type { IntervalSpend } from '@chageun/domain/rules/spending';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import Animated, { useReducedMotion } from 'react-native-reanimated';
+import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import Svg, { Line, Rect } from 'react-native-svg';
 import { RADIUS } from '../../theme/sizes';
 import { usePalette } from '../../theme/usePalette';
@@ -30,11 +30,13 @@ const SMALLEST_STEP_KRW = 1_000;
 const EMPTY_AXIS_KRW = 100_000;
 const NARROWEST_TICK = 31;
 
-const RISE = {
-  animationName: { from: { transform: [{ scaleY: 0 }] } },
-  animationDuration: 320,
-  animationTimingFunction: 'ease-out',
-} as const;
+/** Grows from the axis when it mounts. Reanimated skips that for people who have turned motion off. */
+function Rising({ children }: { children: ReactNode }): ReactElement {
+  const risen = useSharedValue(0);
+  useEffect(() => risen.set(withTiming(1, { duration: 320, easing: Easing.out(Easing.cubic) })), [risen]);
+  const scaled = useAnimatedStyle(() => ({ transform: [{ scaleY: risen.get() }] }));
+  return <Animated.View style={[styles.layer, scaled]}>{children}</Animated.View>;
+}
 
 /** Drawn in percentages of the width, so that it needs no measuring pass. Each column is a button that says its figures. */
 export function StackedBars({
@@ -47,7 +49,6 @@ export function StackedBars({
 }: StackedBarsProps): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
-  const still = useReducedMotion();
   const { width, fontScale } = useWindowDimensions();
   const tallest = Math.max(...intervals.map(({ amountKrw }) => amountKrw));
   const { ticks, at: heightOf } = roundScale(
@@ -119,14 +120,11 @@ export function StackedBars({
               );
             })}
           </Svg>
-          <Animated.View
-            key={`${intervals[0]?.start}${intervals.length}`}
-            style={[styles.layer, !still && RISE]}
-          >
+          <Rising key={`${intervals[0]?.start}${intervals.length}`}>
             <Svg testID="spending-bars" width="100%" height={PLOT_HEIGHT}>
               {segments}
             </Svg>
-          </Animated.View>
+          </Rising>
         </View>
         {intervals.map((interval, index) => (
           <Touchable

@@ -182,7 +182,7 @@ export class LogBook {
     await this.load();
     const waiting = [...this.outbox.writes.values()].filter(({ refusal }) => !refusal);
     let fault: RequestFailure | null = null;
-    for (const write of waiting.sort((a, b) => compareText(a.entry.editedAt, b.entry.editedAt))) {
+    for (const write of waiting.sort((a, b) => compareText(a.queuedAt, b.queuedAt))) {
       try {
         await this.push(write);
       } catch (error) {
