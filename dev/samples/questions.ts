@@ -22,6 +22,38 @@ const COLD_TYRES = {
   cause: '기온 저하로 낮아진 공기압',
 } as const;
 
+// With these, enough answers are recent for the app to show a usual wait.
+const ANSWERED = [
+  {
+    category: 'climate',
+    asked: '에어컨을 켜면 쉰 냄새가 나요.',
+    cause: '에어컨 필터 오염',
+    body: '필터를 갈고, 내리기 전에 송풍으로 몇 분 말려 주세요.',
+    minutes: 31,
+  },
+  {
+    category: 'starting',
+    asked: '추운 아침마다 시동이 힘없이 걸려요.',
+    cause: '배터리 노후',
+    body: '방전되기 전에 정비소에서 배터리 성능을 재 보세요.',
+    minutes: 15,
+  },
+  {
+    category: 'noise',
+    asked: '방지턱을 넘을 때 앞에서 찌그덕 소리가 나요.',
+    cause: '하체 부싱 경화',
+    body: '리프트에 올려 부싱이 갈라졌는지 확인해 보세요.',
+    minutes: 42,
+  },
+  {
+    category: 'tyres',
+    asked: '시속 100 km쯤에서 핸들이 떨려요.',
+    cause: '휠 밸런스',
+    body: '앞바퀴 밸런스와 타이어 상태를 함께 점검받으세요.',
+    minutes: 19,
+  },
+] as const;
+
 export async function load({ owner, engineer, clock, now, signIn }: SampleContext): Promise<void> {
   const minutesAgo = (minutes: number): void => clock.set(new Date(now.getTime() - minutes * 60_000));
   const ask = (asker: Person, body: RequestOf<typeof questionRoutes.create>['body']): Promise<Question> =>
@@ -61,6 +93,13 @@ export async function load({ owner, engineer, clock, now, signIn }: SampleContex
   await owner.call(questionRoutes.markRead, { params: tyres });
   clock.advance({ days: 1 });
   await owner.call(questionRoutes.close, { params: tyres, body: { resolution: '공기압을 채우니 꺼졌어요' } });
+
+  for (const [index, { category, asked, minutes, ...answer }] of ANSWERED.entries()) {
+    minutesAgo((ANSWERED.length - index) * DAY);
+    const params = await ask(neighbour, { vehicleId: suv.id, category, body: asked });
+    clock.advance({ minutes });
+    await engineer.call(questionRoutes.reply, { params, body: answer });
+  }
 
   minutesAgo(150);
   const images = [];

@@ -111,7 +111,7 @@ describe('push', () => {
       {
         to: token,
         title: 'Engineer advice',
-        body: 'An engineer advises you to stop driving. Pull over safely, then read the answer.',
+        body: 'An engineer advises you to stop driving your car. Pull over safely, then read the answer.',
         data: { link: `/questions/${id}`, notificationId: (await listOf(owner)).items[0].id },
       },
     ]);

@@ -56,10 +56,21 @@ test('adding detail keeps a place in the queue, and adding a danger sign jumps i
   expect(await idsIn()).toEqual([newer.id, older.id]);
 });
 
+test('a sign that an engineer has cleared stays cleared, and a new one outdates that judgement', async () => {
+  const question = await reply(first, await askLater({ body: '아침에 배기구에서 흰 연기가 나요' }), {
+    urgency: 'watch',
+  });
+  expect(await reply(asker.owner, question)).toMatchObject({ dangerSigns: [], urgency: 'watch' });
+  expect(await reply(asker.owner, question, { body: '과열됐어요' })).toMatchObject({
+    dangerSigns: ['overheating'],
+    urgency: null,
+  });
+});
+
 test('a claim keeps colleagues out until it is released', async () => {
   const params = await askLater();
   await first.call(queueRoutes.claim, { params });
-  expect(await first.call(queueRoutes.counts)).toEqual({ waiting: 0, mine: 1 });
+  expect(await first.call(queueRoutes.counts)).toEqual({ waiting: 1, mine: 1 });
   expect(await second.call(queueRoutes.counts)).toEqual({ waiting: 0, mine: 0 });
 
   const refusal = { code: 'question_claimed' };
@@ -78,9 +89,9 @@ test('a claim lapses 15 minutes after it was last renewed', async () => {
   server.clock.advance({ minutes: 10 });
   await first.call(queueRoutes.claim, { params });
   server.clock.advance({ minutes: 14, seconds: 59 });
-  expect(await idsIn()).toEqual([]);
+  expect(await idsIn({}, second)).toEqual([]);
   server.clock.advance({ seconds: 1 });
-  expect([await idsIn(), await idsIn({ view: 'mine' })]).toEqual([[params.id], []]);
+  expect([await idsIn({}, second), await idsIn({ view: 'mine' })]).toEqual([[params.id], []]);
   expect((await second.call(queueRoutes.claim, { params })).claim.engineerId).toBe(second.id);
 });
 

@@ -1,4 +1,5 @@
 import type { Urgency } from '@chageun/domain/contracts/questions';
+import { carName } from '@chageun/domain/rules/car-names';
 import type { Notice } from '../notifications/notifications.service.ts';
 import type { QuestionEntity } from './question.entity.ts';
 
@@ -10,14 +11,17 @@ function toOwner({ id, ownerId }: QuestionEntity, text: Notice['text']): Notice 
 }
 
 export function answerNotice(question: QuestionEntity, urgency: Urgency | null): Notice {
+  const { car } = question;
+  // A model outside the catalogue is whatever its owner typed, which a lock screen must not show.
+  const [ko, en] = car.modelKey ? [carName(car, 'ko'), carName(car, 'en')] : ['내 차', 'car'];
   return toOwner(
     question,
     urgency === 'stop'
       ? {
-          ko: '정비사가 운행을 멈추라고 권해요. 안전한 곳에 세운 뒤 답변을 확인해 주세요.',
-          en: 'An engineer advises you to stop driving. Pull over safely, then read the answer.',
+          ko: `정비사가 ${ko} 운행을 멈추라고 권해요. 안전한 곳에 세운 뒤 답변을 확인해 주세요.`,
+          en: `An engineer advises you to stop driving your ${en}. Pull over safely, then read the answer.`,
         }
-      : { ko: '정비사의 답변이 도착했어요.', en: 'An engineer has answered your question.' },
+      : { ko: `${ko} 질문에 정비사의 답변이 도착했어요.`, en: `An engineer has answered about your ${en}.` },
   );
 }
 

@@ -7,9 +7,13 @@ import { Column, Entity, ForeignKey, Index, PrimaryColumn } from 'typeorm';
 @Entity('questions')
 @Index('questions_of_owner', ['ownerId', 'updatedAt', 'id'])
 @Index('questions_waiting', ['queuedAt', 'id'], { where: "status = 'open'" })
+@Index('questions_taken', ['queuedAt', 'id'], {
+  where: "status = 'open' AND (claimed_by IS NOT NULL OR answered_by IS NOT NULL)",
+})
+@Index('questions_unsafe', ['status', 'queuedAt', 'id'], { where: "danger_signs <> '{}'" })
 @Index('questions_done', ['updatedAt', 'id'], { where: "status <> 'open'" })
-@Index('questions_claimed_by', ['claimedBy', 'status'])
-@Index('questions_answered_by', ['answeredBy', 'status'])
+@Index('questions_claimed_by', ['claimedBy'])
+@Index('questions_answered_by', ['answeredBy', 'updatedAt', 'id'])
 export class QuestionEntity {
   @PrimaryColumn('uuid')
   id!: string;

@@ -96,12 +96,12 @@ export class QueueService {
     );
   }
 
-  /** An unclaimed follow-up is both in "waiting" and in "mine" of the engineer who last answered. */
+  /** "Waiting" is all that this engineer could answer now. "Mine" is the part that they claimed or answered before. */
   private inView(view: QueueView, engineerId: string, values: SqlValues): string {
     if (view === 'done') return `q.status <> 'open'`;
-    const free = `(q.claimed_by IS NULL OR q.claimed_until <= ${values.add(this.clock.now())})`;
-    if (view === 'waiting') return `q.status = 'open' AND ${free}`;
     const me = values.add(engineerId);
+    const free = `(q.claimed_by IS NULL OR q.claimed_until <= ${values.add(this.clock.now())})`;
+    if (view === 'waiting') return `q.status = 'open' AND (q.claimed_by = ${me} OR ${free})`;
     return `q.status = 'open' AND ((q.claimed_by = ${me} AND NOT ${free}) OR (q.answered_by = ${me} AND ${free}))`;
   }
 }

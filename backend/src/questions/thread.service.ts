@@ -6,7 +6,7 @@ import {
   type SuggestedItem,
   suggestedItemSchema,
 } from '@chageun/domain/contracts/questions';
-import { dangerSignsIn } from '@chageun/domain/rules/safety';
+import { dangerSignsIn, standingSigns } from '@chageun/domain/rules/safety';
 import { Injectable } from '@nestjs/common';
 import type { EntityManager } from 'typeorm';
 import type { Account } from '../common/account.ts';
@@ -136,11 +136,14 @@ export class ThreadService {
     await manager.insert(QuestionMessageEntity, words);
     if (reopens && question.answeredBy)
       await this.notifications.notify(manager, followUpNotice(question.id, question.answeredBy));
-    const dangerSigns = [...new Set([...question.dangerSigns, ...dangerSignsIn(words.body)])];
+    const raised = dangerSignsIn(words.body);
+    const dangerSigns = [...new Set([...standingSigns(question), ...raised])];
     return {
       ...queued(reopens ? words.at : question.waitingSince, dangerSigns),
       ...foundBy(question.searchText, words.body),
       ...(reopens && UNCLAIMED),
+      // An earlier "keep an eye on it" did not know of this sign.
+      ...(raised.length > 0 && question.urgency !== 'stop' && { urgency: null }),
       closedBy: null,
       resolution: null,
       updatedAt: words.at,

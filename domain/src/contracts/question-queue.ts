@@ -9,7 +9,7 @@ import { questionCategorySchema } from './symptoms.ts';
 export const CLAIM_MINUTES = 15;
 
 /** Counting stops here, so that a flood of questions does not slow the queue. */
-export const MOST_COUNTED = 999;
+export const MOST_COUNTED = 100;
 
 export const queueViewSchema = z.enum(['waiting', 'mine', 'done']);
 export type QueueView = z.infer<typeof queueViewSchema>;

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { lampSchema } from '../contracts/symptoms.ts';
-import { dangerSignsIn } from './safety.ts';
+import { dangerSignsIn, standingSigns } from './safety.ts';
 import { promptsFor } from './symptom-prompts.ts';
 
 const DANGEROUS = Object.entries({
@@ -19,15 +19,24 @@ const DANGEROUS = Object.entries({
   ],
   brake_failure: [
     '페달이 바닥까지 들어가요',
+    '밟아도 차가 안 서요',
+    'I have no brakes',
     '브레이크가 잘 안 들어요',
     'The brake pedal slowly sinks',
     'Brakes don’t work',
   ],
   steering_loss: ['핸들이 갑자기 안 돌아가요', '주행 중 핸들이 잠겼어요', 'I lost power steering'],
-  overheating: ['수온 게이지가 끝까지 올라가요', '엔진 과열', 'It OVERHEATS in traffic'],
+  overheating: [
+    '수온 게이지가 끝까지 올라가요',
+    '엔진 과열',
+    '본넷에서 김이 나요',
+    'Steam is coming from the hood',
+    'It OVERHEATS in traffic',
+  ],
   tyre_damage: [
     '타이어 옆면이 볼록하게 나왔어요',
     '펑크가 났어요',
+    '타이어 바람이 다 빠졌어요',
     'I have a flat tire',
     'A bulge in the sidewall',
   ],
@@ -87,6 +96,16 @@ describe('dangerSignsIn', () => {
       { seed: 5 },
     );
   });
+});
+
+test.each([
+  ['open', 'watch', true],
+  ['answered', null, true],
+  ['answered', 'stop', true],
+  ['answered', 'this_week', false],
+  ['closed', 'stop', false],
+] as const)('a sign on a question that is %s with urgency %s stands: %s', (status, urgency, stands) => {
+  expect(standingSigns({ status, urgency, dangerSigns: ['smoke'] })).toEqual(stands ? ['smoke'] : []);
 });
 
 describe('promptsFor', () => {

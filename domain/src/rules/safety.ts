@@ -1,3 +1,4 @@
+import type { QuestionSummary } from '../contracts/questions.ts';
 import { type DangerSign, dangerSignSchema, type Lamp } from '../contracts/symptoms.ts';
 
 const SIGN_OF_LAMP: Partial<Record<Lamp, DangerSign>> = {
@@ -20,19 +21,19 @@ const WORDS: Record<DangerSign, RegExp[]> = {
     /\b(fuel|petrol|gasoline|gas|diesel|lpg) (smell|odou?r|(is )?leak)|\b(smell\w*|leaking) (\w+ly )?(of |like )?(fuel|petrol|gasoline|gas|diesel|lpg)\b/g,
   ],
   brake_failure: [
-    /(브레이크|페달).{0,10}?(푹|쑥|바닥까지|스펀지)|페달이? ?꺼|(브레이크|제동)[이가]? ?(잘|전혀|아예|갑자기)? ?(안 ?(들|듣|먹|잡|돼|되|됩)|(듣|먹|잡히)지 ?않|밀[려리립])/g,
-    /\bpedal\b.{0,20}?\b(sink|sank|sunk|to the floor|spongy|soft)|\b(sinking|spongy|soft) (brake )?pedal|\bbrakes? (have |has |are |is )?(fail|(do not|don't|aren't|not|stopped) work)/g,
+    /(브레이크|페달).{0,10}?(푹|쑥|바닥까지|스펀지)|페달이? ?꺼|밟아도.{0,6}?(안 ?(서|섭|멈)|(서|멈추)지 ?않)|(브레이크|제동)[이가]? ?(잘|전혀|아예|갑자기)? ?(안 ?(들|듣|먹|잡|돼|되|됩)|(듣|먹|잡히)지 ?않|밀[려리립])/g,
+    /\bpedal\b.{0,20}?\b(sink|sank|sunk|to the floor|spongy|soft)|\b(sinking|spongy|soft) (brake )?pedal|\bbrakes? (have |has |are |is )?(fail|(do not|don't|aren't|not|stopped) work)|\bno brakes\b/g,
   ],
   steering_loss: [
-    /(핸들|조향|스티어링|운전대)[이가]? ?(갑자기|전혀|잘|너무)? ?(안 ?(돌|돼|되|됩|먹|움직)|돌아가지 ?않|잠[겨기겼]|무거워|먹통)/g,
+    /(핸들|조향|스티어링|운전대)[이가]? ?(갑자기|전혀|잘|너무)? ?(안 ?(돌|꺾|돼|되|됩|먹|움직)|돌아가지 ?않|잠[겨기겼]|무거워|먹통)/g,
     /\b(lost|loss of|losing) (the |power )?steering|\bsteering\b.{0,20}?\b(lock|fail|heavy|stiff|won't turn)|\b(can't|cannot) steer/g,
   ],
   overheating: [
-    /과열|오버 ?히트|(수온|냉각수 ?온도|온도 ?게이지).{0,10}?(경고등|끝까지|빨간|치솟|올라)|냉각수가? ?끓/g,
-    /\boverheat|\btemp(erature)? (gauge|needle)\b.{0,20}?\b(red|max|top)|\bcoolant (is )?boil/g,
+    /과열|오버 ?히트|(수온|냉각수 ?온도|온도 ?게이지).{0,10}?(경고등|끝까지|빨간|치솟|올라)|냉각수가? ?끓|(보닛|본넷|본네트|엔진룸?)에서 ?(하얀|흰)? ?(김|수증기)/g,
+    /\boverheat|\btemp(erature)? (gauge|needle)\b.{0,20}?\b(red|max|top)|\bcoolant (is )?boil|\bsteam\b.{0,25}?\b(bonnet|hood|engine|radiator)/g,
   ],
   tyre_damage: [
-    /펑크|빵꾸|(타이어|바퀴).{0,12}?(부풀|볼록|불룩|찢어|터[졌져진]|주저앉|혹이|혹처럼)/g,
+    /펑크|빵꾸|(타이어|바퀴).{0,12}?(부풀|볼록|불룩|찢어|터[졌져진]|주저앉|혹이|혹처럼|(다|완전히) ?빠)/g,
     /\b(flat|bulging|burst) t[iy]re|\bt[iy]res?\b.{0,20}?\b(flat\b|bulg|burst|bubble)|\b(puncture|blow-?out)|\bbulge\b.{0,25}?\b(t[iy]re|sidewall)/g,
   ],
   knocking: [
@@ -47,7 +48,7 @@ const WORDS: Record<DangerSign, RegExp[]> = {
   charging_warning: [/(충전|배터리|밧데리) ?(모양)? ?경고등/g, /\b(battery|charging) (warning|light|lamp)/g],
   high_voltage: [/고전압.{0,10}?(경고|점검)/g, /\bhigh[ -]voltage\b.{0,20}?\b(warning|light|lamp|fault)/g],
   engine_flashing: [
-    /엔진 ?(체크)? ?(경고)?등.{0,10}?(깜[빡박]|점멸)|깜[빡박]\S* ?엔진 ?경고등/g,
+    /엔진 ?(체크)? ?(경고)?등.{0,10}?(깜[빡박]|점멸)|깜[빡박]\S{0,4} ?엔진 ?경고등/g,
     /\bengine (warning )?(light|lamp)\b.{0,20}?\b(flash|blink)|\b(flashing|blinking) (check[ -])?engine/g,
   ],
 };
@@ -83,4 +84,14 @@ export function dangerSignsIn(description: string, lamps: readonly Lamp[] = []):
       lamps.some((lamp) => SIGN_OF_LAMP[lamp] === sign) ||
       WORDS[sign].some((pattern) => mentions(words, pattern)),
   );
+}
+
+/** A sign stands until the question is closed or an engineer's answer says that the car can be driven. */
+export function standingSigns({
+  status,
+  urgency,
+  dangerSigns,
+}: Pick<QuestionSummary, 'status' | 'urgency' | 'dangerSigns'>): DangerSign[] {
+  const cleared = status === 'closed' || (status === 'answered' && urgency !== null && urgency !== 'stop');
+  return cleared ? [] : dangerSigns;
 }

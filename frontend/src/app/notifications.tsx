@@ -2,8 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { EmptyState, IconButton, Screen } from '../components/kit';
-import { PagedRows } from '../components/kit/PagedRows';
+import { EmptyState, IconButton, PagedRows, Screen } from '../components/kit';
 import { NotificationRow } from '../components/notifications/NotificationRow';
 import { useNotificationList } from '../hooks/notifications/useNotificationList';
 

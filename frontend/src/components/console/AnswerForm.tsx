@@ -6,7 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import type { AnswerComposer } from '../../hooks/console/useEngineerThread';
 import { usePalette } from '../../theme/usePalette';
-import { Button, Card, Chip, ChipRow, FieldNote, IconButton, Sheet, Text, TextField } from '../kit';
+import { dotted } from '../../utils/format';
+import { Button, Card, Chip, ChipRow, FieldNote, IconButton, Sheet, TextField } from '../kit';
 import { PhotoTray } from '../photos/PhotoTray';
 import { URGENCY_LOOK } from '../questions/looks';
 import { Composer } from '../thread/Composer';
@@ -69,14 +70,16 @@ export function PhoneAnswerForm({ car, composer }: AnswerFormProps): ReactElemen
   const { t } = useTranslation();
   const palette = usePalette();
   const [open, setOpen] = useState(false);
-  const { urgency } = composer.draft;
+  const { urgency, cause } = composer.draft;
   return (
     <>
       <View className="px-3 pt-2.5" style={{ backgroundColor: palette.bar }}>
         <ChipRow scrolls>
           <Chip
             icon={urgency ? URGENCY_LOOK[urgency].icon : 'stethoscope'}
-            label={t(urgency ? `questions.urgency.${urgency}` : 'questions.answer.findings')}
+            label={
+              dotted(urgency && t(`questions.urgency.${urgency}`), cause) || t('questions.answer.findings')
+            }
             onPress={() => setOpen(true)}
           />
           <ServiceItemChips car={car} composer={composer} />
@@ -105,9 +108,6 @@ function FindingFields({ composer: { draft, edit, send } }: { composer: AnswerCo
         aria-label={t('questions.answer.urgency')}
         className="flex-row flex-wrap items-center gap-1.5"
       >
-        <Text aria-hidden variant="small" colour="muted" style={styles.label}>
-          {t('questions.answer.urgency')}
-        </Text>
         {urgencySchema.options.map((urgency) => (
           <Chip
             key={urgency}
@@ -131,5 +131,4 @@ function FindingFields({ composer: { draft, edit, send } }: { composer: AnswerCo
 const styles = StyleSheet.create({
   card: { margin: 12, marginTop: 4, maxHeight: '60%' },
   fields: { gap: 10 },
-  label: { paddingRight: 2 },
 });

@@ -114,7 +114,7 @@ export function QuestionPane({ id, nextId, onChoose }: QuestionPaneProps): React
         </Loaded>
       </Screen>
       {carBeside && (
-        <View className="w-[304px]" style={{ paddingTop: top }}>
+        <View className="w-[280px]" style={{ paddingTop: top }}>
           <ScrollView tabIndex={0} contentContainerStyle={{ padding: 12, paddingLeft: 4 }}>
             {car}
           </ScrollView>

@@ -1,20 +1,10 @@
-import type { Notification, NotificationKind } from '@chageun/domain/contracts/notifications';
+import type { Notification } from '@chageun/domain/contracts/notifications';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import type { IconName } from '../../theme/icons';
 import { formatAgo } from '../../utils/dates';
 import { Card, IconDisc, Text } from '../kit';
 import { UnreadDot } from '../thread/UnreadDot';
-
-const ICONS: Record<NotificationKind, IconName> = {
-  answers: 'account-wrench-outline',
-  quotes: 'file-document-check-outline',
-  maintenance: 'wrench-clock-outline',
-  bookings: 'calendar-check-outline',
-  enquiries: 'message-text-outline',
-  community: 'forum-outline',
-  reports: 'car-search-outline',
-};
+import { KIND_ICONS } from './kindIcons';
 
 interface NotificationRowProps {
   notification: Notification;
@@ -25,7 +15,7 @@ export function NotificationRow({ notification, onPress }: NotificationRowProps)
   const { kind, title, body, read, createdAt } = notification;
   return (
     <Card size="row" onPress={onPress} style={{ flexDirection: 'row', padding: 12 }}>
-      <IconDisc name={ICONS[kind]} tone={read ? 'neutral' : 'primary'} />
+      <IconDisc name={KIND_ICONS[kind]} tone={read ? 'neutral' : 'primary'} />
       <View className="flex-1">
         <View className="flex-row items-center gap-2">
           <Text variant="small" colour="muted" fill>

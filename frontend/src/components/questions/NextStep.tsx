@@ -1,9 +1,9 @@
 import type { Question, QuestionMessage } from '@chageun/domain/contracts/questions';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, Chip, IconDisc, Text } from '../kit';
-import { SafetyAdvice } from './SafetyAdvice';
+import { Chip, IconDisc, Text } from '../kit';
 
 interface NextStepProps {
   question: Question;
@@ -11,15 +11,32 @@ interface NextStepProps {
   onSolved: () => void;
 }
 
+function logRepair({ vehicleId, messages }: Question): void {
+  const suggested = new Set(messages.flatMap(({ serviceItems }) => serviceItems.map(({ id }) => id)));
+  router.push({
+    pathname: '/expense',
+    params: { vehicleId, category: 'repair', serviceItemIds: [...suggested].join() || undefined },
+  });
+}
+
 /** What an owner can expect or do, at the end of their thread. */
-export function NextStep({ question, onHelpful, onSolved }: NextStepProps): ReactElement | null {
+export function NextStep({ question, onHelpful, onSolved }: NextStepProps): ReactElement {
   const { t } = useTranslation();
-  const { status, dangerSigns, claim, resolution } = question;
+  const { status, claim, resolution } = question;
   const answer = question.messages.at(-1);
 
   if (status === 'closed') {
-    return resolution ? null : (
-      <Button kind="text" label={t('questions.thread.addResolution')} onPress={onSolved} />
+    return (
+      <View className="flex-row flex-wrap justify-center gap-2">
+        {resolution === null && (
+          <Chip icon="check" label={t('questions.thread.addResolution')} onPress={onSolved} />
+        )}
+        <Chip
+          icon="notebook-edit-outline"
+          label={t('questions.thread.logRepair')}
+          onPress={() => logRepair(question)}
+        />
+      </View>
     );
   }
   if (status === 'answered' && answer) {
@@ -39,18 +56,15 @@ export function NextStep({ question, onHelpful, onSolved }: NextStepProps): Reac
     );
   }
   return (
-    <>
-      {dangerSigns.length > 0 && <SafetyAdvice signs={dangerSigns} />}
-      <View className="items-center gap-2 px-6 py-4">
-        <IconDisc
-          name={claim ? 'account-wrench-outline' : 'bell-ring-outline'}
-          size={48}
-          tone={claim ? 'primary' : 'info'}
-        />
-        <Text variant="small" colour="muted" align="center">
-          {t(claim ? 'questions.thread.beingRead' : 'questions.thread.waiting')}
-        </Text>
-      </View>
-    </>
+    <View className="items-center gap-2 px-6 py-4">
+      <IconDisc
+        name={claim ? 'account-wrench-outline' : 'bell-ring-outline'}
+        size={48}
+        tone={claim ? 'primary' : 'info'}
+      />
+      <Text variant="small" colour="muted" align="center">
+        {t(claim ? 'questions.thread.beingRead' : 'questions.thread.waiting')}
+      </Text>
+    </View>
   );
 }

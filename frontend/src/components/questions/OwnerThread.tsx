@@ -1,7 +1,9 @@
+import { dangerSignsIn, standingSigns } from '@chageun/domain/rules/safety';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useOwnerThread } from '../../hooks/questions/useOwnerThread';
-import { ActionSheet, IconButton, Loaded, Screen, Sheet, StaleNotice } from '../kit';
+import { ActionSheet, IconButton, Loaded, Notice, Screen, Sheet, StaleNotice } from '../kit';
 import { Composer } from '../thread/Composer';
 import { CarFacts } from './CarFacts';
 import { CloseSheet } from './CloseSheet';
@@ -9,6 +11,7 @@ import { threadTitle } from './looks';
 import { NextStep } from './NextStep';
 import { QuestionStatusPill } from './Pills';
 import { QuestionThread } from './QuestionThread';
+import { SafetyAdvice } from './SafetyAdvice';
 
 const INVITATION = { open: 'addMore', answered: 'followUp', closed: 'reopen' } as const;
 
@@ -34,9 +37,19 @@ export function OwnerThread({ id }: { id: string }): ReactElement {
         {(question) => (
           <>
             <QuestionThread question={question}>
+              {standingSigns(question).length > 0 && <SafetyAdvice signs={standingSigns(question)} />}
               <NextStep question={question} onHelpful={toggleHelpful} onSolved={closing.begin} />
               <StaleNotice failed={query.error !== null} onRetry={() => void query.refetch()} />
             </QuestionThread>
+            {dangerSignsIn(composer.draft.body).length > 0 && (
+              <View className="px-3 py-2">
+                <Notice
+                  tone="error"
+                  title={t('questions.safety.brief')}
+                  message={t('questions.safety.whoToCall')}
+                />
+              </View>
+            )}
             <Composer
               composer={composer}
               placeholder={t(`questions.thread.${INVITATION[question.status]}`)}

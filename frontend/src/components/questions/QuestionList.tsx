@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useQuestionList } from '../../hooks/questions/useQuestionList';
 import { FLOATING_BUTTON_CLEARANCE } from '../../theme/sizes';
-import { EmptyState, FloatingButton, ScrollBody } from '../kit';
-import { PagedRows } from '../kit/PagedRows';
+import { EmptyState, FloatingButton, PagedRows, ScrollBody } from '../kit';
 import { QuestionRow } from './QuestionRow';
 
 export function QuestionList(): ReactElement {

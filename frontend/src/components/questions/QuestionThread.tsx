@@ -72,7 +72,7 @@ function Opening({ question }: { question: Question }): ReactElement {
         tags.length > 0 && (
           <View className="flex-row flex-wrap gap-1.5">
             {tags.map((tag) => (
-              <Pill key={tag.label} tone={mine ? 'primary' : 'info'} {...tag} />
+              <Pill key={tag.label} tone={mine ? 'plain' : 'info'} {...tag} />
             ))}
           </View>
         )

@@ -1,8 +1,8 @@
 import type { DangerSign, QuestionCategory } from '@chageun/domain/contracts/symptoms';
-import { openURL } from 'expo-linking';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { device } from '../../device';
 import { toast } from '../../stores/feedback';
 import { Button, Card, Icon, Text } from '../kit';
 
@@ -27,6 +27,10 @@ export function SafetyCaution({ category }: { category: QuestionCategory }): Rea
 /** Fixed words that ship with the app, so they need neither a connection nor an engineer. */
 export function SafetyAdvice({ signs }: { signs: readonly DangerSign[] }): ReactElement {
   const { t } = useTranslation();
+  const callFireService = (): void =>
+    void device()
+      .dialler.dial('119')
+      .catch(() => toast.error(t('questions.safety.cannotCall')));
   return (
     <View role="alert" aria-live="assertive">
       <Card size="row" ground="errorContainer" style={styles.advice}>
@@ -50,7 +54,7 @@ export function SafetyAdvice({ signs }: { signs: readonly DangerSign[] }): React
             kind="outline"
             icon="phone"
             label={t('questions.safety.call')}
-            onPress={() => void openURL('tel:119').catch(toast.failure)}
+            onPress={callFireService}
           />
         )}
       </Card>

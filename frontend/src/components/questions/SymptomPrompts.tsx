@@ -2,7 +2,9 @@ import { onsetSchema } from '@chageun/domain/contracts/symptoms';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { AskFormState } from '../../hooks/questions/useAskForm';
-import { usePalette } from '../../theme/usePalette';
+import { LAMP_GLOW } from '../../theme/dashboard';
+import { PALETTES } from '../../theme/palette';
+import { PaletteContext } from '../../theme/usePalette';
 import { Chip, ChipRow, SectionTitle, TileGrid } from '../kit';
 import { LAMP_LOOK } from './looks';
 
@@ -12,7 +14,6 @@ function toggled<Value>(chosen: readonly Value[], value: Value): Value[] {
 
 export function LampPicker({ form: { draft, edit, prompts } }: { form: AskFormState }): ReactElement | null {
   const { t } = useTranslation();
-  const palette = usePalette();
   const [unfolded, setUnfolded] = useState(false);
   if (prompts.lamps.length === 0) return null;
   if (!unfolded && draft.category !== 'warning_light' && draft.lamps.length === 0) {
@@ -30,18 +31,20 @@ export function LampPicker({ form: { draft, edit, prompts } }: { form: AskFormSt
   return (
     <>
       <SectionTitle title={t('questions.ask.lamps')} />
-      <TileGrid
-        label={t('questions.ask.lamps')}
-        columns={4}
-        tiles={prompts.lamps.map((lamp) => ({
-          value: lamp,
-          label: t(`questions.lamp.${lamp}`),
-          icon: LAMP_LOOK[lamp].icon,
-          tint: palette[LAMP_LOOK[lamp].tone],
-        }))}
-        chosen={draft.lamps}
-        onChoose={(lamp) => edit({ lamps: toggled(draft.lamps, lamp) })}
-      />
+      <PaletteContext value={PALETTES.dark}>
+        <TileGrid
+          label={t('questions.ask.lamps')}
+          columns={4}
+          tiles={prompts.lamps.map((lamp) => ({
+            value: lamp,
+            label: t(`questions.lamp.${lamp}`),
+            icon: LAMP_LOOK[lamp].icon,
+            tint: LAMP_GLOW[LAMP_LOOK[lamp].tone],
+          }))}
+          chosen={draft.lamps}
+          onChoose={(lamp) => edit({ lamps: toggled(draft.lamps, lamp) })}
+        />
+      </PaletteContext>
     </>
   );
 }

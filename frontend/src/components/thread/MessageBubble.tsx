@@ -1,6 +1,6 @@
 import type { Message } from '@chageun/domain/contracts/messages';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 import { useLocale } from '../../i18n';
 import type { IconName } from '../../theme/icons';
 import { formatDate } from '../../utils/dates';
@@ -65,9 +65,10 @@ export function MessageBubble({
   );
 }
 
-const styles = StyleSheet.create({
+// Not a StyleSheet: in a browser its classes would lose to the card's own inline radius and padding.
+const styles = {
   mine: { alignSelf: 'flex-end', maxWidth: '86%', borderBottomRightRadius: 4 },
   theirs: { alignSelf: 'flex-start', maxWidth: '96%', borderTopLeftRadius: 4 },
   plain: { paddingHorizontal: 14, paddingTop: 12, paddingBottom: 10, gap: 6 },
   rich: { width: 460 },
-});
+} satisfies Record<string, ViewStyle>;

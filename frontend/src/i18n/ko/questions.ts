@@ -99,6 +99,7 @@ export const questions: Korean<typeof english> = {
     steps: '비상등을 켜고 시동을 끈 뒤, 도로 밖에서 기다리세요.',
     whoToCall: '불이 났다면 119에, 그 밖에는 보험사 긴급출동에 연락하세요.',
     call: '화재 신고 119',
+    cannotCall: '이 기기에서는 전화를 걸 수 없어요. 휴대폰으로 119에 걸어 주세요.',
     otherwise: '답변을 기다리지 말고 안전한 곳에 세워 주세요.',
     caution: {
       warning_light: '빨간 경고등이 켜졌거나 엔진 경고등이 깜빡인다면',
@@ -148,6 +149,7 @@ export const questions: Korean<typeof english> = {
     wentAway: '저절로 괜찮아졌어요',
     closedBy: { owner: '상담을 마쳤어요', engineer: '정비사가 상담을 마쳤어요' },
     addResolution: '해결 방법 남기기',
+    logRepair: '수리 내역 기록하기',
     delete: '질문 삭제',
     deleteTitle: '이 질문을 삭제할까요?',
     deleteMessage: '답변과 사진도 함께 지워지고, 되돌릴 수 없어요.',
