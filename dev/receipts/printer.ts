@@ -59,7 +59,7 @@ export async function printSheet({ medium, rows }: Sheet, typeface = PLAIN_TYPEF
           rgba: true,
         },
       }).resize({ width: room, withoutEnlargement: true });
-      if (marks.includes('~')) lettering.blur(2.2);
+      if (marks.includes('~')) lettering.blur({ sigma: 1.9, minAmplitude: 0.02, precision: 'float' });
       const { data, info } = await lettering.png().toBuffer({ resolveWithObject: true });
       const rightEdge = room * (1 - 0.19 * (cells.length - 1 - column));
       const startsLeft = column === 0 && cells.length < 5;

@@ -1,10 +1,11 @@
-import type { QuoteReading, ReceiptReading } from '@chageun/domain/contracts/recognition';
+import type { QuoteReading, ReadingOutcome, ReceiptReading } from '@chageun/domain/contracts/recognition';
 import { figuresOf } from './fields/figures.ts';
 import { readMerchant } from './fields/merchant.ts';
 import { readQuoteLines } from './fields/quote-lines.ts';
 import { type Findings, readReceipt, toReading, whyUnread } from './fields/receipt.ts';
 import { inkIn, weakestLetter } from './fields/rows.ts';
-import { decodeGrey } from './vision/grey-image.ts';
+import { isOutOfFocus } from './vision/focus.ts';
+import { decodeGrey, type GreyImage } from './vision/grey-image.ts';
 import { arrangeRows, regionOf } from './vision/layout.ts';
 import type { Phrase } from './vision/line-reader.ts';
 import { type PhotoText, PhotoTextReader } from './vision/photo-text.ts';
@@ -31,17 +32,25 @@ export class Engine {
         : readReceipt(arrangeRows(await this.reader.reread(image, glance, decisive)), today);
     return {
       ...toReading(receipt, (span) => regionOf(span, glance.angle, image)),
+      outcome: blameFocus(receipt.outcome, image),
       turnDegrees: TURNS.at(Math.round(glance.angle / (Math.PI / 2)) % 4) ?? 0,
     };
   }
 
   async readQuote(photo: Uint8Array): Promise<QuoteReading> {
-    const rows = arrangeRows(await this.reader.read(await decodeGrey(photo)));
+    const image = await decodeGrey(photo);
+    const rows = arrangeRows(await this.reader.read(image));
     const figures = figuresOf(rows);
     const quote = readQuoteLines(rows, figures);
-    if (quote.lines.length === 0) return { ...quote, outcome: whyUnread(rows), merchant: null };
+    if (quote.lines.length === 0)
+      return { ...quote, outcome: blameFocus(whyUnread(rows), image), merchant: null };
     return { ...quote, outcome: 'read', merchant: readMerchant(rows, figures)?.value ?? null };
   }
+}
+
+/** The detector finds no text at all in a badly blurred photo. */
+function blameFocus<Outcome extends ReadingOutcome>(outcome: Outcome, image: GreyImage): Outcome | 'blurred' {
+  return outcome === 'noReceipt' && isOutOfFocus(image) ? 'blurred' : outcome;
 }
 
 /** The phrases that the fields were taken from, where a letter could be wrong. */

@@ -1,5 +1,4 @@
 import type { QuoteReading, ReceiptReading } from '@chageun/domain/contracts/recognition';
-import sharp from 'sharp';
 import { Engine } from './engine.ts';
 import { UnreadableImageError } from './vision/grey-image.ts';
 
@@ -14,8 +13,6 @@ export interface Answer {
   quote?: QuoteReading;
 }
 
-// No photo is opened twice.
-sharp.cache(false);
 const opening = Engine.open(Number(process.argv[2]));
 
 async function perform(task: Task): Promise<Answer> {

@@ -4,7 +4,7 @@ import { NOTICE } from '../vocabulary/notices.ts';
 import { differingPlaces } from './digits.ts';
 import type { Figure } from './figures.ts';
 import { type Finding, heightOf, type Row, squeeze, weakestLetter } from './rows.ts';
-import { arithmeticOf } from './sum-checks.ts';
+import { arithmeticOf, totalOfLabelledParts } from './sum-checks.ts';
 import { isPayment, voidedSums } from './voided.ts';
 
 interface Candidate {
@@ -24,6 +24,7 @@ const OBJECTIONS: Partial<Record<MoneyRole, number>> = {
   deposit: 6,
 };
 const NEVER_PAID: readonly (MoneyRole | undefined)[] = ['balance', 'code', 'unitPrice'];
+const UNCONVINCING = 3;
 const MOST_FIGURES = 300;
 const DEPOSIT_STEP = 1000;
 
@@ -37,6 +38,9 @@ export function readAmount(
   const voided = voidedSums(rows, figures);
   const [winner, runnerUp] = ranked.filter(({ value }) => !voided.has(value));
   if (voided.size > 0 && !(winner && outlives(winner, voided, ranked))) return 'void';
+  const rebuilt = totalOfLabelledParts(figures);
+  if (rebuilt && rebuilt !== winner?.value && (winner?.score ?? 0) < UNCONVINCING)
+    return { value: rebuilt, confidence: 0.5 };
   if (!winner || winner.score <= 0) return undefined;
 
   const shown = best(winner.printed, (figure) => voteOf(figure) + 3 * weakestLetter(figure.span));
@@ -60,6 +64,7 @@ function rank(figures: readonly Figure[]): Candidate[] {
   const largest = Math.max(
     ...figures.map(({ value, moneyLike, role }) => (moneyLike && role !== 'tendered' ? value : 0)),
   );
+  const isLoneSum = figures.every(({ value, moneyLike }) => value === largest || !moneyLike);
   const candidates = [...groupBy(figures, (figure) => figure.value)].map(([value, printed]) => {
     const votes = printed.map(voteOf).sort((a, b) => b - a);
     const objections = printed.map(({ role, certainty }) => (role ? (OBJECTIONS[role] ?? 0) * certainty : 0));
@@ -70,7 +75,7 @@ function rank(figures: readonly Figure[]): Candidate[] {
       -Math.max(...objections),
       0.7 * Math.min(3, printed.length - 1),
       clamp(2 * (height / usualHeight - 1.1), 0, 1),
-      value === largest ? 1 : 0,
+      value === largest ? (isLoneSum ? 2.5 : 1) : 0,
       value % 10 === 0 ? 0.3 : -0.5,
       printed.some((figure) => figure.moneyLike) ? 0 : value < 1000 ? -1.5 : -2.5,
       arithmetic,

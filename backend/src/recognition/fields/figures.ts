@@ -24,12 +24,15 @@ const CODE_BEFORE = /(?:\d[-/:.,)*]|\*{2}|[#A-VX-Za-z])$/;
 const CODE_AFTER = /^(?:[-/:.,)]\d|-?\*{2}|[년월일시분초층호번길동종회명건장인])/;
 const UNIT_AFTER =
   /^ ?(?:[점개%ℓ]|리터|만 ?원|천 ?원|억|원 ?\/|원 ?이상|(?:P|L|ML|G|KG|KM|KWH?|EA|MIN|CC)(?![A-Z]))/i;
+const TENDER_AFTER = /^\s?원?\s?\(?(?:카드|현금|일시불|[선후]불|승인|결제)/;
+const LONGEST_LABEL = 30;
+const MOST_IN_A_ROW = 20;
 const BARE_AMOUNT_LABEL = '금액';
 const QUALIFIERS: readonly MoneyRole[] = ['balance', 'discount', 'deposit', 'cancelled', 'supply', 'exempt'];
 
 /** Every such number on a receipt, with the meaning of its label. */
 export function figuresOf(rows: readonly Row[]): Figure[] {
-  const byRow = rows.map(numbersIn);
+  const byRow = rows.map((row) => numbersIn(row).slice(0, MOST_IN_A_ROW));
   const labelled = (
     figure: Figure,
     label: Match<MoneyRole> | undefined,
@@ -40,12 +43,14 @@ export function figuresOf(rows: readonly Row[]): Figure[] {
   return byRow.flatMap((figures, index) => {
     const bareRow = (at: number): Row | undefined =>
       byRow[at]?.some((figure) => figure.moneyLike || figure.value === 0) ? undefined : rows[at];
-    return figures.map((figure, place) => {
+    return figures.map((figure, place): Figure => {
       const { row, start } = figure.span;
       // A count can stand between a label and its sum.
       const previous = figures.slice(0, place).findLast((other) => other.moneyLike || other.value >= 100);
-      const before = { row, start: previous?.span.end ?? 0, end: start };
+      const before = { row, start: Math.max(previous?.span.end ?? 0, start - LONGEST_LABEL), end: start };
       const beside = labelled(figure, labelIn(before), 1);
+      if (!beside && TENDER_AFTER.test(row.text.slice(figure.span.end)))
+        return { ...figure, role: 'tender', certainty: 1 };
       if (beside || /[가-힣]{2}/.test(textIn(before))) return beside ?? figure;
       return (
         labelled(figure, labelInColumn(figure, figures.length, bareRow(index - 1)), 0.8) ??
@@ -56,7 +61,7 @@ export function figuresOf(rows: readonly Row[]): Figure[] {
   });
 }
 
-export function numbersIn(row: Row): Figure[] {
+function numbersIn(row: Row): Figure[] {
   const text = withDigitsMended(row);
   return [...text.matchAll(NUMBER)].flatMap((match) => {
     const span = spanOf(row, match);
@@ -72,7 +77,7 @@ export function numbersIn(row: Row): Figure[] {
 
 /** The label nearest the number, unless an earlier word changes its meaning, as in "할인 전 합계". */
 function labelIn(span: Span): Match<MoneyRole> | undefined {
-  const matches = MONEY_LABELS.findAll(span).filter(standsAlone);
+  const matches = MONEY_LABELS.findAll(span, standsAlone);
   const isAside = ({ span: { row, start } }: Match<MoneyRole>): boolean =>
     /.\([^)]*$/.test(row.text.slice(0, start));
   const telling = matches.filter((match) => match.term !== BARE_AMOUNT_LABEL && !isAside(match));

@@ -42,10 +42,12 @@ export class Lexicon<Meaning extends string> {
     return best(this.candidates(span), fit);
   }
 
-  /** Every term in a span that does not overlap a better one. */
-  findAll(span: Span): Match<Meaning>[] {
+  /** Every acceptable term in a span that does not overlap a better one. */
+  findAll(span: Span, accepts: (match: Match<Meaning>) => boolean = () => true): Match<Meaning>[] {
     const kept: Match<Meaning>[] = [];
-    for (const match of this.candidates(span).sort((a, b) => fit(b) - fit(a))) {
+    for (const match of this.candidates(span)
+      .filter(accepts)
+      .sort((a, b) => fit(b) - fit(a))) {
       const { start, end } = match.span;
       if (kept.every((other) => other.span.end <= start || end <= other.span.start)) kept.push(match);
     }

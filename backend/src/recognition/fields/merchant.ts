@@ -30,6 +30,7 @@ const ADDRESS = new RegExp(
 const PHONE = /(?<!\d)0\d{1,2}\s?[-)]\s?\d{3,4}-\d{4}/;
 const PERSON = new RegExp(`^[${SURNAMES}][가-힣*][^점]님?(?:외\\d명?)?$`);
 const COMPANY = /\([주유사재]\)|주식회사|유한회사|법인/;
+const GOODS_HEADING = /^(?:상?품명?|메뉴명?).*(?:단가|수[량랑람]|금액)/;
 const LABEL_VOTES = { name: 7, looseName: 4, other: -6 };
 const WEAKEST_NAME = 1;
 
@@ -43,13 +44,6 @@ export function readMerchant(rows: readonly Row[], figures: readonly Figure[]): 
       return { ...candidate, ...spelling, score };
     })
     .sort((a, b) => b.score - a.score);
-  if (process.env.X_DEBUG)
-    console.log(
-      [winner, ...others]
-        .slice(0, 4)
-        .map((c) => `${c?.name}=${c?.score.toFixed(1)}`)
-        .join(' | '),
-    );
   if (!winner || winner.score < WEAKEST_NAME) return undefined;
 
   const rival = others.find(({ name }) => !namesTheSame(name, winner.name));
@@ -67,7 +61,10 @@ function landmarksOf(rows: readonly Row[], figures: readonly Figure[]): Landmark
   return {
     details: rows.filter((row) => isDetail(row) && !NOTICE.test(squeeze(row.text))).map((row) => row.index),
     priced: new Set(priced),
-    firstPriced: priced[0] ?? rows.length,
+    firstPriced: Math.min(
+      priced[0] ?? rows.length,
+      rows.find(({ text }) => GOODS_HEADING.test(squeeze(text)))?.index ?? rows.length,
+    ),
     usualHeight: median(rows.map((row) => heightOf(wholeRow(row)))) || 1,
   };
 }
@@ -94,7 +91,7 @@ function wordingScore({ span, label }: NameCandidate, name: string): number {
     /[가-힣]/.test(text) ? 0 : -1.2,
     text.length <= 2 && isPlain ? -2 : 0,
     -0.3 * Math.max(0, text.length - 20),
-    /[:*=%"?]|\d,\d{3}/.test(text) ? -2.5 : 0,
+    /[:*=%"?]|\d,\d{3}|\d월\d+일/.test(text) ? -2.5 : 0,
     -7 * Math.max(0, 0.9 - clarityOf(span)),
   ]);
 }
@@ -124,7 +121,7 @@ function placeScore({ span, label }: NameCandidate, landmarks: Landmarks): numbe
   ];
   return sum([
     Math.max(...nearness),
-    index < firstPriced ? 1.5 * 0.85 ** index : label ? 0 : -1,
+    index < firstPriced ? 1.5 * 0.85 ** index : label ? 0 : Math.max(...nearness) > 0 ? -0.5 : -2,
     priced.has(index) ? -3 : 0,
     clamp(1.5 * (heightOf(span) / usualHeight - 1), -0.5, 0.8),
   ]);

@@ -19,7 +19,7 @@ const LONGEST_NAME = 40;
 export function nameCandidates(rows: readonly Row[]): NameCandidate[] {
   let labelsAbove: Label[] = [];
   return rows.flatMap((row) => {
-    const labels = HEADER_LABELS.findAll(wholeRow(row)).filter(isSetApart);
+    const labels = HEADER_LABELS.findAll(wholeRow(row), isSetApart);
     const candidates = piecesOf(row, labels).map((span, place, pieces) => {
       const from = pieces[place - 1]?.end ?? 0;
       const before = labels.filter((label) => label.span.start >= from && label.span.end <= span.start);
@@ -45,7 +45,11 @@ function expectsValue({ term }: Label): boolean {
 function isSetApart({ term, cost, meaning, span: { row, start, end } }: Label): boolean {
   const before = row.text.slice(0, start);
   const after = row.text.slice(end);
-  if (/^\s?[:;\]]/.test(after)) return cost === 0 || !/[가-힣]$/.test(before);
+  const runsIntoValue =
+    /[:\]]/.test(row.text.slice(start, end)) ||
+    (/[\s(]/.test(row.text.slice(start, end)) && /^[가-힣]/.test(after));
+  if (runsIntoValue || (cost > 0 && /\([주유]/.test(row.text.slice(start, end)))) return false;
+  if (/^\s?(?:[:;\]]|\(대표)/.test(after)) return cost === 0 || !/[가-힣]$/.test(before);
   if (/[가-힣A-Za-z]$/.test(before) || cost / term.length > 0.21) return false;
   if (meaning === 'other') return term.length > 3 || (cost === 0 && !/^[가-힣A-Za-z]/.test(after));
   const startsCell = /(?:^|\t)[^가-힣A-Za-z\d]*$/.test(before);
@@ -85,7 +89,8 @@ function joinBranches(cells: readonly Span[]): Span[] {
 
 function trim(span: Span): Span {
   const text = textIn(span);
-  const first = text.search(/\([주유사재]\)|[㈜\p{L}\d]/u);
+  const untagged = text.replace(/^\s?\[[^\]]*\](?=.*\p{L}{2})/u, (tag) => ' '.repeat(tag.length));
+  const first = untagged.search(/\([주유사재]\)|[㈜\p{L}\d]/u);
   if (first < 0) return { ...span, end: span.start };
   let name = text.slice(first).replace(/[^\p{L}\d)㈜]+$/u, '');
   name = name.replace(/(?<=\S{2})\s?[[(]?(?:영수증|고객용|매출전표)\)?$/, '');

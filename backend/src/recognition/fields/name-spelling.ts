@@ -2,7 +2,7 @@ import { NAME_WORDS, SURNAMES } from '../vocabulary/merchants.ts';
 import type { Span } from './rows.ts';
 
 /** A letter read more surely than this, by the length of the known word, is left as it is. */
-const SURE_LETTER = [0, 0, 0.6, 0.9, 0.985];
+const SURE_LETTER = [0, 0, 0.7, 0.95, 0.995];
 const MENDED_CONFIDENCE = 0.9;
 const PROPRIETOR = new RegExp(String.raw`\s\([${SURNAMES}][가-힣][^점]\)$`);
 

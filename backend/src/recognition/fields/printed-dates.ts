@@ -23,7 +23,7 @@ const MONTH_NAME = `(?<month>${MONTH_NAMES.join('|')})[A-Z]{0,6}`;
 const FORMS = (
   [
     [3, String.raw`${YEAR}${MARK}${LOOSE_MONTH}${MARK}${LOOSE_DAY}`],
-    [3, String.raw`(?<!\d)(?:20)?${SHORT_YEAR}\s?[년넌년닌]\s?${LOOSE_MONTH}\s?[가-힣]\s?${LOOSE_DAY}`],
+    [3, String.raw`(?<!\d)(?:20)?${SHORT_YEAR}\s?[년넌닌]\s?${LOOSE_MONTH}\s?[가-힣]\s?${LOOSE_DAY}`],
     [2.5, String.raw`(?<![\d-])${LOOSE_MONTH}[-./]${LOOSE_DAY}[-./]${YEAR}(?!\d)`],
     [2.5, String.raw`(?<![\d-])${LOOSE_DAY}[-./]${LOOSE_MONTH}[-./]${YEAR}(?!\d)`],
     [2.5, String.raw`${MONTH_NAME}\.? ${LOOSE_DAY},? ${YEAR}`],
@@ -33,12 +33,13 @@ const FORMS = (
     [1.5, String.raw`(?<!\d)${YEAR}(?:\D{1,2}|[17](?=\d\d\/))${MONTH}\D{0,2}${DAY}(?=\d\d:|$|\D)`],
     [
       1.5,
-      String.raw`(?<!\d)${YEAR}\/?${MONTH}(?:[-./ ]|(?<=\/\d\d)[17])?${DAY}(?=$|\D|${TIME}(?:\d\d)?(?!\d))`,
+      String.raw`(?<!\d)${YEAR}\/?${MONTH}(?:[-./ ]|(?<=\/\d\d)[17])?${DAY}(?=$|\D|\d\d:|${TIME}(?:\d\d)?(?!\d))`,
     ],
+    [1, String.raw`(?<!\d)${SHORT_YEAR}[-/17]?${MONTH}[-/17]?${DAY}(?=\s\d\d:\d\d)`],
     [0.8, String.raw`${SHORT_YEAR}[-/]${MONTH}[-/]${DAY}(?=\s\d\d:)`],
     // Receipt numbers and barcodes often hold the date.
     [0.6, `${YEAR}${MONTH}${DAY}`],
-    [0.3, String.raw`(?<!\d)${SHORT_YEAR}${MONTH}${DAY}(?=${TIME}|-\d|\s\d\d:)`],
+    [0.3, String.raw`(?<!\d)${SHORT_YEAR}${MONTH}${DAY}(?=${TIME}|-\d)`],
     [1, String.raw`(?<![\d/.-])${LOOSE_MONTH}[/.]${LOOSE_DAY}(?=\.?\s?(?:\(.\))?\s?\d\d?:\d\d)`],
     [0.5, String.raw`(?<!\d)${LOOSE_MONTH}월\s?${LOOSE_DAY}일`],
   ] as const

@@ -56,6 +56,7 @@ export function readQuantity(
   );
   for (const { value, decimals, span } of readings.filter((reading) => reading.decimals >= 2)) {
     const mended = implied
+      .filter((price) => price.marked || (price.span.row === span.row && price.span.start !== span.start))
       .map(({ quantity }) => quantity.toFixed(decimals))
       .find((quantity) => quantity.length > 4 && differingPlaces(quantity, value.toFixed(decimals)) === 1);
     if (mended) return { value: Number(mended), span, confidence: 0.5, addsUp: false };

@@ -31,6 +31,8 @@ export interface Finding<Value> {
   span?: Span;
 }
 
+const MOST_PASTED_ROWS = 200;
+
 export function rowsOfText(text: string): Row[] {
   const lines = text
     .normalize('NFKC')
@@ -41,7 +43,8 @@ export function rowsOfText(text: string): Row[] {
         .trim()
         .replace(/\s{2,}/g, '\t'),
     )
-    .filter(Boolean);
+    .filter(Boolean)
+    .slice(0, MOST_PASTED_ROWS);
   return lines.map((line, index) => ({
     index,
     text: line,

@@ -7,6 +7,14 @@ export function isVatOn(supply: number, vat: number): boolean {
   return vat >= 10 && Math.abs(supply / 10 - vat) <= 1.2 + Math.min(5, vat / 400);
 }
 
+/** The supply price plus its VAT, for when the total itself cannot be read. */
+export function totalOfLabelledParts(figures: readonly Figure[]): number | undefined {
+  const vat = figures.findLast(({ role }) => role === 'vat')?.value ?? 0;
+  const exempt = figures.findLast(({ role }) => role === 'exempt')?.value ?? 0;
+  const supply = figures.find(({ value }) => isVatOn(value, vat));
+  return supply && supply.value + vat + exempt;
+}
+
 /** Scores a sum by how the other printed sums add up: above 0 where they confirm it as paid. */
 export function arithmeticOf(figures: readonly Figure[]): (value: number) => number {
   const valuesOf = (wanted: (figure: Figure) => boolean): number[] => [

@@ -1,10 +1,11 @@
 import { mean } from '../statistics.ts';
-import { type Box, enclose, meanAxis, type Point } from './geometry.ts';
+import { type Box, meanAxis, type Point } from './geometry.ts';
 import type { Size } from './grey-image.ts';
+import { fitLine } from './line-shape.ts';
 
 /** A connected patch of the detector's map: the core of one piece of text. */
 interface Blob extends Point {
-  outline: Point[];
+  pixels: Point[];
   angle: number;
   length: number;
   elongation: number;
@@ -14,7 +15,6 @@ const INK_THRESHOLD = 0.3;
 const FAINTEST_BLOB = 0.5;
 const SMALLEST_BLOB_PIXELS = 8;
 const LINE_ELONGATION = 4;
-const GROWTH = Number(process.env.X_GROW ?? 1.6);
 const STRAY_ANGLE = 0.2;
 
 /** The text boxes in a detector's map, and the direction in which most of them run. */
@@ -34,16 +34,9 @@ export function boxesInMap(map: Float32Array, size: Size): { boxes: Box[]; axis:
       })),
     );
   const boxes = blobs.map((blob) =>
-    grow(enclose(blob.outline, axis + (lines.has(blob) ? tilt(blob) : tiltNear(blob)))),
+    fitLine(blob.pixels, axis + (lines.has(blob) ? tilt(blob) : tiltNear(blob))),
   );
   return { boxes, axis };
-}
-
-/** The detector is trained to mark a shrunken core of each line. */
-function grow(core: Box): Box {
-  const margin = (GROWTH * core.width * core.height) / (core.width + core.height);
-  const height = core.height + margin;
-  return { ...core, width: core.width + margin + 0.15 * height, height };
 }
 
 function findBlobs(map: Float32Array, size: Size): Blob[] {
@@ -54,7 +47,9 @@ function findBlobs(map: Float32Array, size: Size): Blob[] {
     const members = flood(map, size.width, seed, seen);
     if (members.length < SMALLEST_BLOB_PIXELS) continue;
     if (mean(members.map((at) => map[at] ?? 0)) < FAINTEST_BLOB) continue;
-    blobs.push(measure(members, map, size.width));
+    blobs.push(
+      measure(members.map((at) => ({ x: (at % size.width) + 0.5, y: Math.floor(at / size.width) + 0.5 }))),
+    );
   }
   return blobs;
 }
@@ -76,24 +71,18 @@ function flood(map: Float32Array, width: number, seed: number, seen: Uint8Array)
   return members;
 }
 
-function measure(members: readonly number[], map: Float32Array, width: number): Blob {
-  const isInk = (at: number): boolean => (map[at] ?? 0) > INK_THRESHOLD;
-  const x = mean(members.map((at) => at % width));
-  const y = mean(members.map((at) => Math.floor(at / width)));
-  const outline: Point[] = [];
+function measure(pixels: Point[]): Blob {
+  const x = mean(pixels.map((pixel) => pixel.x));
+  const y = mean(pixels.map((pixel) => pixel.y));
   let [xx, yy, xy] = [0, 0, 0];
-  for (const at of members) {
-    const column = at % width;
-    const row = (at - column) / width;
-    xx += (column - x) ** 2;
-    yy += (row - y) ** 2;
-    xy += (column - x) * (row - y);
-    if (!isInk(at - 1) || !isInk(at - width)) outline.push({ x: column, y: row });
-    if (!isInk(at + 1) || !isInk(at + width)) outline.push({ x: column + 1, y: row + 1 });
+  for (const pixel of pixels) {
+    xx += (pixel.x - x) ** 2;
+    yy += (pixel.y - y) ** 2;
+    xy += (pixel.x - x) * (pixel.y - y);
   }
   const spread = Math.hypot(xx - yy, 2 * xy);
-  const extent = (moment: number): number => Math.sqrt((6 * moment) / members.length + 1);
+  const extent = (moment: number): number => Math.sqrt((6 * moment) / pixels.length + 1);
   const length = extent(xx + yy + spread);
   const angle = Math.atan2(2 * xy, xx - yy) / 2;
-  return { x, y, outline, angle, length, elongation: length / extent(xx + yy - spread) };
+  return { x, y, pixels, angle, length, elongation: length / extent(xx + yy - spread) };
 }

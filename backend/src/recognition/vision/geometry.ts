@@ -8,6 +8,8 @@ export interface Box extends Point {
   width: number;
   height: number;
   angle: number;
+  /** How far a curved line's middle strays across the box, at even steps from end to end. */
+  bend?: number[];
 }
 
 export interface Bounds {
@@ -63,7 +65,14 @@ export function enclose(points: readonly Point[], angle: number): Box {
 }
 
 export function upsideDown(box: Box): Box {
-  return { ...box, angle: box.angle + Math.PI };
+  return { ...box, angle: box.angle + Math.PI, bend: box.bend?.map((stray) => -stray).reverse() };
+}
+
+/** The bend at a position from 0 at the start of a box to 1 at its end. */
+export function bendAt({ bend = [] }: Box, position: number): number {
+  const place = position * (bend.length - 1);
+  const before = bend[Math.floor(place)] ?? 0;
+  return before + ((bend[Math.ceil(place)] ?? before) - before) * (place % 1);
 }
 
 /** The mean direction of lines, for which an angle and its opposite are the same. */

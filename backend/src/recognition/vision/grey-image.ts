@@ -1,7 +1,7 @@
 import { LIMITS } from '@chageun/domain/contracts/limits';
 import sharp from 'sharp';
 import { clamp } from '../statistics.ts';
-import { type Box, pointIn } from './geometry.ts';
+import { bendAt, type Box, pointIn } from './geometry.ts';
 
 export interface Size {
   width: number;
@@ -16,6 +16,9 @@ export class UnreadableImageError extends Error {}
 
 // A cap on area keeps a long receipt legible, which a cap on the longer side would not.
 const KEPT_PIXELS = 5_000_000;
+
+// No photo is opened twice, so a cache would only hold on to memory.
+sharp.cache(false);
 
 export async function decodeGrey(bytes: Uint8Array): Promise<GreyImage> {
   try {
@@ -63,16 +66,23 @@ function samplesPerPixel(shrink: number): number {
 function interpolate(image: GreyImage, box: Box, width: number, height: number): Uint8Array {
   const { pixels: source, width: stride } = image;
   const pixels = new Uint8Array(width * height);
-  const step = box.width / width;
-  const stepX = step * Math.cos(box.angle);
-  const stepY = step * Math.sin(box.angle);
+  const middleX = new Float64Array(width);
+  const middleY = new Float64Array(width);
+  for (let column = 0; column < width; column++) {
+    const position = (column + 0.5) / width;
+    const { x, y } = pointIn(box, (position - 0.5) * box.width, bendAt(box, position));
+    middleX[column] = x - 0.5;
+    middleY[column] = y - 0.5;
+  }
   const lastX = Math.max(0, image.width - 1.001);
   const lastY = Math.max(0, image.height - 1.001);
   for (let row = 0; row < height; row++) {
-    const start = pointIn(box, (step - box.width) / 2, ((row + 0.5) / height - 0.5) * box.height);
-    let freeX = start.x - 0.5;
-    let freeY = start.y - 0.5;
-    for (let column = 0; column < width; column++, freeX += stepX, freeY += stepY) {
+    const across = ((row + 0.5) / height - 0.5) * box.height;
+    const acrossX = -across * Math.sin(box.angle);
+    const acrossY = across * Math.cos(box.angle);
+    for (let column = 0; column < width; column++) {
+      const freeX = (middleX[column] ?? 0) + acrossX;
+      const freeY = (middleY[column] ?? 0) + acrossY;
       const x = freeX < 0 ? 0 : freeX > lastX ? lastX : freeX;
       const y = freeY < 0 ? 0 : freeY > lastY ? lastY : freeY;
       const right = x - (x | 0);

@@ -30,7 +30,7 @@ const HEIGHT = 40;
 const FRAME_WIDTH = 4;
 const WIDEST_CROP = 1600;
 const GAP = 16;
-const STRIP_WIDTH = Number(process.env.X_STRIP ?? 2048);
+const STRIP_WIDTH = 2048;
 const BLANK = 0;
 
 /** Reads boxes of Korean and ASCII text with our own model. */
@@ -41,10 +41,7 @@ export class LineReader {
   ) {}
 
   static async open(threads: number): Promise<LineReader> {
-    const session = await openModel(
-      process.env.X_MODEL ?? fileURLToPath(new URL('line-reader.onnx', MODELS)),
-      threads,
-    );
+    const session = await openModel(fileURLToPath(new URL('line-reader.onnx', MODELS)), threads);
     const alphabet = await readFile(new URL('alphabet.txt', MODELS), 'utf8');
     return new LineReader(session, alphabet.split(/\r?\n/));
   }
@@ -113,7 +110,7 @@ export function confidenceOf({ letters }: Phrase): number {
   return mean(letters.filter((letter) => letter.character !== ' ').map((letter) => letter.confidence));
 }
 
-/** The model can report one wide letter twice. Real doubles are a whole letter apart. */
+/** The model can report one wide letter twice. Real doubles are further apart, digits excepted. */
 function withoutStutter(letters: Letter[], frames: number): Letter[] {
   const halfWidths = ({ character }: Letter): number => (/[가-힣]/.test(character) ? 2 : 1);
   const strides = letters.map((letter, at) => {
@@ -122,7 +119,8 @@ function withoutStutter(letters: Letter[], frames: number): Letter[] {
   });
   const shortest = Math.max(1.1, 0.55 * median(strides.slice(1)));
   return letters.filter(
-    (letter, at) => letter.character !== letters[at - 1]?.character || (strides[at] ?? 0) > shortest,
+    ({ character }, at) =>
+      character !== letters[at - 1]?.character || /\d/.test(character) || (strides[at] ?? 0) > shortest,
   );
 }
 

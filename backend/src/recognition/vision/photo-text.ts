@@ -1,6 +1,6 @@
 import { best, sum } from '../statistics.ts';
 import { consensus } from './consensus.ts';
-import { type Box, pointIn, upsideDown } from './geometry.ts';
+import { bendAt, type Box, pointIn, upsideDown } from './geometry.ts';
 import type { GreyImage } from './grey-image.ts';
 import { LineFinder } from './line-finder.ts';
 import { confidenceOf, type Crop, LineReader, type Phrase } from './line-reader.ts';
@@ -62,7 +62,7 @@ export class PhotoTextReader {
     const long = boxes.filter((box) => box.width > 2.5 * box.height);
     const samples = long
       .filter((_, index) => index % Math.ceil(long.length / 5) === 0)
-      .map((box) => ({ ...box, width: Math.min(box.width, 4 * box.height) }));
+      .map((box) => ({ ...box, width: Math.min(box.width, 4 * box.height), bend: [bendAt(box, 0.5)] }));
     const legibility = async (tried: Box[]): Promise<number> => {
       const letters = (await this.reader.read(image, tried.map(asItIs))).flatMap((phrase) => phrase.letters);
       // Noughts, ones, sixes, eights and nines are digits either way up.
@@ -75,7 +75,7 @@ export class PhotoTextReader {
 }
 
 function asItIs(box: Box): Crop {
-  return { box, stretch: Number(process.env.X_STRETCH ?? 1) };
+  return { box, stretch: 1 };
 }
 
 /** Totals are often printed double height, which leaves each letter too few frames. */

@@ -50,7 +50,7 @@ export const STOCK_WORDS = new Lexicon({
   stock: `영수증 현금영수증 전자영수증 간이영수증 카드영수증 매출전표 매출표 전표 신용카드 신용승인 신용구매 신용매출 카드판매
     고객용 회원용 보관용 재발행 재인쇄 재출력 주문서 계산서 명세서 정비명세서 견적서 확인서 확인증 고지서 교환권 승인
     결제 주문 내역 상세 정보 안내 알림톡 알림 완료 발신 일시불 단가 수량 금액 합계 부가세 포장 소득공제 무서명 번호 닫기
-    확인 인증기업 자동차점검 RECEIPT INVOICE WELCOME THANK ORDER`,
+    확인 보험료 일자 연월일 작업내용 결제대행 인증기업 자동차점검 RECEIPT INVOICE WELCOME THANK ORDER`,
 });
 
 export const REGIONS =
