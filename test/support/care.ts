@@ -1,6 +1,6 @@
 import { maintenanceRoutes } from '@chageun/domain/contracts/maintenance';
 import type { Vehicle } from '@chageun/domain/contracts/vehicles';
-import { seoulDate } from '@chageun/domain/rules/seoul-clock';
+import { seoulDate } from '@chageun/domain/rules/seoul-time';
 import type { CsvRow } from '../../dev/import-rows.ts';
 import type { Person } from '../../dev/people.ts';
 import { addExpense } from './log.ts';

@@ -1,6 +1,6 @@
 import type { Vehicle } from '@chageun/domain/contracts/vehicles';
 import { type DueStatus, serviceSchedule } from '@chageun/domain/rules/due';
-import { seoulDate, seoulHour } from '@chageun/domain/rules/seoul-clock';
+import { seoulDate, seoulHour } from '@chageun/domain/rules/seoul-time';
 import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
 import { Clock } from '../common/clock.ts';

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { MatchingSale, ValueEstimate } from '@chageun/domain/contracts/value';
 import type { Vehicle } from '@chageun/domain/contracts/vehicles';
-import { seoulDate } from '@chageun/domain/rules/seoul-clock';
+import { seoulDate } from '@chageun/domain/rules/seoul-time';
 import {
   estimateStands,
   MODEL_YEAR_SPREAD,

@@ -1,10 +1,9 @@
-import { photoRoutes } from '@chageun/domain/contracts/photos';
 import type { VehicleDraft } from '@chageun/domain/contracts/vehicles';
-import sharp from 'sharp';
 import { loadServiceItems } from '../../../dev/samples/care.ts';
 import { addService, daysAgo } from '../../support/care.ts';
 import { addCar, loadCatalogue } from '../../support/cars.ts';
 import { addReading } from '../../support/log.ts';
+import { uploadPlainPhoto } from '../../support/plain-photo.ts';
 import type { TestServer } from '../../support/server.ts';
 
 export const PRIVATE_NOTE = '문콕은 말하지 말 것';
@@ -21,10 +20,7 @@ export async function caredForCar(server: TestServer, draft: Partial<VehicleDraf
     startOdometerDate: daysAgo(540),
     ...draft,
   });
-  const image = await sharp({ create: { width: 8, height: 8, channels: 3, background: 'white' } })
-    .jpeg()
-    .toBuffer();
-  const { url: receiptImageUrl } = await owner.call(photoRoutes.upload, { image });
+  const receiptImageUrl = await uploadPlainPhoto(owner);
 
   const merchant = '한결모터스';
   await addService(owner, car, ['cabin-filter'], { date: daysAgo(400), odometerKm: 37_200 });
