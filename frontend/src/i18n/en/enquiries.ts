@@ -1,1 +1,37 @@
-export const enquiries = {};
+export const enquiries = {
+  title: 'Enquiries',
+  photoOnly: 'Photo',
+  waiting: { owner: 'Sent', shop: 'Needs a reply' },
+  answered: 'Replied',
+  empty: {
+    owner: 'Ask a shop about a price or a part before you book.',
+    shop: 'Messages from owners will appear here.',
+  },
+  findShop: 'Find a shop',
+  choose: 'Choose an enquiry to read it.',
+  write: 'Write a message',
+  call: 'Call',
+  seeShop: 'See the shop',
+  book: 'Book a visit',
+  form: {
+    title: 'Enquire',
+    car: 'Which car is it about?',
+    body: 'Your message',
+    example: 'How much are front brake pads, and how long does it take?',
+    phone: 'Contact number (optional)',
+    phoneHint: "Add it if you'd like the shop to call you.",
+    badPhone: 'Enter a mobile number, such as 010-1234-5678.',
+    send: 'Send enquiry',
+    sent: "Sent. We'll tell you when the shop replies.",
+    uncertified: 'This shop is no longer certified, so it takes no new enquiries.',
+  },
+  shared: {
+    title: 'The shop also receives',
+    name: 'Name',
+    car: 'Car',
+    mileage: 'Odometer',
+    phone: 'Contact number',
+    none: 'Not shared',
+    note: 'Your plate, log and sign-in details are not sent.',
+  },
+};
