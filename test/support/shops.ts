@@ -1,10 +1,13 @@
+import { join } from 'node:path';
 import { type Booking, type BookingRequest, bookingRoutes } from '@chageun/domain/contracts/bookings';
 import type { Shop } from '@chageun/domain/contracts/shops';
 import { seoulInstant } from '@chageun/domain/rules/seoul-time';
+import { importFile } from '../../backend/src/operator/importer.ts';
 import { shops } from '../../backend/src/operator/kinds/shops.ts';
 import { ShopsService } from '../../backend/src/shops/shops.service.ts';
 import { type CsvRow, importRows } from '../../dev/import-rows.ts';
 import type { Person } from '../../dev/people.ts';
+import { SAMPLE_FILES } from './cars.ts';
 import type { TestServer } from './server.ts';
 
 export const SHOP_ROW: CsvRow = {
@@ -21,6 +24,10 @@ export const SHOP_ROW: CsvRow = {
   rating: 4.8,
   hours: 'mon-sun 09:00-18:00',
 };
+
+export async function loadShops({ database }: Pick<TestServer, 'database'>): Promise<void> {
+  await importFile(database, shops, join(SAMPLE_FILES, 'shops.csv'));
+}
 
 /** Imports one shop. Importing the same key again changes it. */
 export async function addShop(

@@ -2,7 +2,7 @@ import type { Booking, BookingStatus } from '../contracts/bookings.ts';
 import { type OpeningTimes, spansOn } from './opening-hours.ts';
 import { addDays, DAY_MS, HOUR_MS, type Instant, seoulDate, seoulInstant } from './seoul-time.ts';
 
-export const SLOT_MINUTES = 60;
+const SLOT_MINUTES = 60;
 const NOTICE_MS = 2 * HOUR_MS;
 const DAYS_AHEAD = 60;
 const ANSWER_MS = 24 * HOUR_MS;
@@ -44,6 +44,14 @@ export function cancelDeadline(slotStart: Instant): Date {
 
 export function holdsSlot(status: BookingStatus): boolean {
   return status === 'requested' || status === 'confirmed';
+}
+
+/** Also once a confirmed slot has passed, since a shop may never mark it complete. */
+export function isVisitOver(
+  { status, slotStart }: Pick<Booking, 'status' | 'slotStart'>,
+  now: Date,
+): boolean {
+  return status === 'completed' || (status === 'confirmed' && now.getTime() >= timeOf(slotStart) + HOUR_MS);
 }
 
 /** What one side may do to a booking at this moment. */

@@ -58,7 +58,9 @@ export function areasOf(districts: readonly District[]): Area[] {
   const areas = new Map<string, Area>();
   for (const district of districts) {
     const words = district.name.split(' ');
-    const given = district.nameEn?.split(/\s*,\s*/).reverse() ?? [];
+    // Only commas say which English word is which place, as in Gangnam-gu, Seoul.
+    const parts = district.nameEn?.split(/\s*,\s*/).reverse() ?? [];
+    const given = parts.length === 1 ? parts.filter((part) => !part.includes(' ')) : parts;
     const english = words.map((word, at) => given[at - words.length + given.length] ?? romanised(word));
     for (let depth = 1; depth <= words.length; depth++) {
       const place = words.slice(0, depth);
@@ -118,7 +120,7 @@ function busiestFirst(a: Area, b: Area): number {
 /** Every area that the words can mean. More than one calls for a choice. */
 export function areasNamed(typed: string, areas: readonly Area[]): Area[] {
   // A name exactly as it was offered settles a choice.
-  const inFull = areas.filter(({ name, nameEn }) => typed === name || typed === nameEn);
+  const inFull = areas.filter(({ name }) => typed === name);
   const named = inFull.length === 1 ? inFull : spelledBy(typed, areas, false);
   const [only, another] = named;
   if (!only || another || only.shopCount <= SHOPS_WORTH_LISTING) return named;

@@ -9,7 +9,7 @@ export interface Span {
   closes: number;
 }
 
-export type OpenState = { open: true; closesAt: Date } | { open: false; opensAt: Date | null };
+export type OpenState = { open: true } | { open: false; opensAt: Date | null };
 
 const DAY_NAMES = [
   /^(mon(day)?|월)$/,
@@ -79,9 +79,7 @@ export function openState(shop: OpeningTimes, now: Date): OpenState {
     const span = spansOn(shop, date).find(({ closes }) => seoulInstant(date, closes) > now);
     if (!span) continue;
     const opensAt = seoulInstant(date, span.opens);
-    return opensAt <= now
-      ? { open: true, closesAt: seoulInstant(date, span.closes) }
-      : { open: false, opensAt };
+    return opensAt <= now ? { open: true } : { open: false, opensAt };
   }
   return { open: false, opensAt: null };
 }

@@ -1,3 +1,4 @@
+import type { FuelType } from '../contracts/common.ts';
 import { type Trade, tradeSchema } from '../contracts/shops.ts';
 
 // The first match wins, so 미션오일 is transmission work and 고전압 배터리 is electric-car work.
@@ -49,4 +50,11 @@ export function tradesOf(services: readonly string[]): Trade[] {
 export function tradeNamed(service: string): Trade | undefined {
   const words = spaced(service);
   return tradeSchema.options.find((trade) => trade === words || KOREAN_NAMES[trade].test(words));
+}
+
+/** An electric car is never offered an oil change, nor a diesel any high-voltage work. */
+export function suitsFuel(service: string, fuelType: FuelType): boolean {
+  const trade = tradeOf(service);
+  if (fuelType === 'electric') return trade !== 'oil' && trade !== 'engine' && trade !== 'transmission';
+  return trade !== 'ev' || fuelType === 'hybrid';
 }

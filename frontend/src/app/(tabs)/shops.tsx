@@ -6,11 +6,14 @@ import { IconButton, Loaded, Screen, SearchField } from '../../components/kit';
 import { DistrictChoices } from '../../components/shops/DistrictChoices';
 import { ErrandNotice } from '../../components/shops/ErrandNotice';
 import { ShopResults } from '../../components/shops/ShopResults';
+import { useUnreadEnquiries } from '../../hooks/enquiries/useEnquiries';
 import { useShopFinder } from '../../hooks/shops/useShopFinder';
 
 export default function ShopsScreen(): ReactElement {
   const { t } = useTranslation();
   const finder = useShopFinder();
+  const waiting = useUnreadEnquiries();
+  const enquiries = t('shops.myEnquiries');
   return (
     <Screen
       title={t('shops.title')}
@@ -19,7 +22,8 @@ export default function ShopsScreen(): ReactElement {
         <>
           <IconButton
             icon="message-text-outline"
-            label={t('shops.myEnquiries')}
+            label={waiting > 0 ? t('common.tabWithCount', { tab: enquiries, waiting }) : enquiries}
+            badge={waiting}
             onPress={() => router.push('/enquiries')}
           />
           <IconButton

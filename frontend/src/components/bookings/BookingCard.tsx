@@ -78,7 +78,10 @@ export function BookingCard({ booking, chosen, onPress }: BookingCardProps): Rea
       <View className="flex-1">
         <View className="flex-row flex-wrap items-center justify-between gap-x-2">
           <Text variant="smallStrong" colour="primary">
-            {formatDate(seoulDate(booking.slotStart), 'weekday')} {slotTime(booking.slotStart)}
+            {t('bookings.weekdayAndTime', {
+              weekday: formatDate(seoulDate(booking.slotStart), 'weekday'),
+              time: slotTime(booking.slotStart),
+            })}
           </Text>
           <BookingPill booking={booking} />
         </View>

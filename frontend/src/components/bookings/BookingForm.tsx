@@ -34,12 +34,15 @@ export function BookingForm({
   const { t } = useTranslation();
   const form = useBookingForm(shop, cars);
   const { values, change, problems } = form;
+  // Repeated by the button, because on a small phone the field may be out of sight.
+  const [firstProblem] = Object.values(problems);
   return (
     <Screen
       title={t('bookings.form.title')}
       back={`/shop/${shop.id}`}
       footer={
         <>
+          {firstProblem !== undefined && <Notice tone="warning" message={firstProblem} />}
           {form.failure !== undefined && <Notice tone="error" message={form.failure} />}
           <Button label={t('bookings.form.send')} busy={form.sending} onPress={form.send} />
         </>

@@ -32,7 +32,8 @@ import { ReasonSheet } from './ReasonSheet';
 /** One booking, for its owner or its shop. */
 export function BookingPane({ id, back }: { id: string; back: Href | (() => void) | false }): ReactElement {
   const { t } = useTranslation();
-  const { query, side, milestones, openSteps, busyStep, begin, reasonPrompt } = useBookingSteps(id);
+  const { query, side, milestones, offersLogEntry, openSteps, busyStep, begin, reasonPrompt } =
+    useBookingSteps(id);
   const shown = query.data;
   const fellThrough = side === 'owner' && (shown?.status === 'declined' || shown?.status === 'cancelled');
 
@@ -69,10 +70,11 @@ export function BookingPane({ id, back }: { id: string; back: Href | (() => void
         {(booking) => (
           <>
             <StaleNotice failed={query.isError} onRetry={() => void query.refetch()} />
-            {side === 'owner' && booking.status === 'completed' && <LogOffer booking={booking} />}
+            {offersLogEntry && <LogOffer booking={booking} />}
+            {fellThrough && <BookingTimeline milestones={milestones} />}
             <Visit booking={booking} forShop={side === 'shop'} />
             {side === 'owner' && <ShopContact booking={booking} />}
-            <BookingTimeline milestones={milestones} />
+            {!fellThrough && <BookingTimeline milestones={milestones} />}
           </>
         )}
       </Loaded>

@@ -31,7 +31,7 @@ export function DistrictChoices({ finder }: { finder: ShopFinder }): ReactElemen
               trailing={<Pill label={t('shops.count', { count: district.shopCount })} />}
               onPress={() => {
                 Keyboard.dismiss();
-                setTyped(districtName(district));
+                finder.chooseDistrict(district);
               }}
             />
           ))}

@@ -12,8 +12,9 @@ import { planLocator } from '../../utils/locator';
 import { Icon, Text, Touchable } from '../kit';
 import { ShopPin } from './ShopPin';
 
-// More would hide each other, since the locator does not zoom. Choosing a later shop adds its pin.
-const PINS_SHOWN = 8;
+// The scale fits the first few shops and the chosen one. One far shop would otherwise crowd the near ones together.
+const SHOPS_FRAMED = 4;
+const PINS_SHOWN = 12;
 const HALF_TARGET = TOUCH_TARGET / 2;
 
 /** Pins at their true bearing and distance, with range rings, for devices that have no street map. */
@@ -48,13 +49,15 @@ function Plot({
 }: ShopPins & { width: number; height: number }): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
-  const shown = shops
-    .map((shop, index) => ({ ...shop, number: index + 1 }))
-    .filter(({ id, number }) => number <= PINS_SHOWN || id === chosenId);
-  const { pins, rings } = planLocator(origin ?? middleOf(shown), shown, {
+  const framed = shops.filter(({ id }, index) => index < SHOPS_FRAMED || id === chosenId);
+  const { pointOf, rings } = planLocator(origin ?? middleOf(framed), framed, {
     width,
     height,
-    margin: HALF_TARGET + 6,
+    margin: HALF_TARGET + 12,
+  });
+  const pins = shops.flatMap((shop, index) => {
+    const point = (index < PINS_SHOWN || shop.id === chosenId) && pointOf(shop);
+    return point ? [{ ...shop, ...point, number: index + 1 }] : [];
   });
   const [cx, cy] = [width / 2, height / 2];
   return (
@@ -89,7 +92,7 @@ function Plot({
           )}
         </Svg>
       </View>
-      {shown.map(({ id, name, number }, index) => (
+      {pins.map(({ id, name, number, x, y }, index) => (
         <Touchable
           key={id}
           role="radio"
@@ -99,8 +102,8 @@ function Plot({
           style={[
             styles.pin,
             {
-              left: cx + (pins[index]?.x ?? 0),
-              top: cy + (pins[index]?.y ?? 0),
+              left: cx + x,
+              top: cy + y,
               zIndex: id === chosenId ? PINS_SHOWN + 1 : PINS_SHOWN - index,
             },
           ]}

@@ -2,6 +2,7 @@ import type { BookableDay, Slot } from '@chageun/domain/contracts/bookings';
 import type { Shop } from '@chageun/domain/contracts/shops';
 import type { Vehicle } from '@chageun/domain/contracts/vehicles';
 import { bookableWork } from '@chageun/domain/rules/bookable-work';
+import { suitsFuel } from '@chageun/domain/rules/trades';
 import { skipToken, useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useState } from 'react';
@@ -44,7 +45,8 @@ export function useBookingForm(shop: Shop, cars: readonly [Vehicle, ...Vehicle[]
 
   const car = cars.find(({ id }) => id === (draft.vehicleId ?? errand.vehicleId)) ?? cars[0];
   const items = useServiceItems(car).data ?? [];
-  const { choices, preselected } = bookableWork(shop.services, items, errand.services);
+  const suitable = shop.services.filter((service) => suitsFuel(service, car.fuelType));
+  const { choices, preselected } = bookableWork(suitable, items, errand.services);
 
   const days = useBookableDays(shop);
   const date = (
@@ -75,7 +77,7 @@ export function useBookingForm(shop: Shop, cars: readonly [Vehicle, ...Vehicle[]
       void offerPush();
     },
   });
-  const issues = wasSent && !request.isError ? (checked.error?.issues ?? []) : [];
+  const issues = wasSent ? (checked.error?.issues ?? []) : [];
 
   const change = (changed: Partial<typeof draft>): void => {
     request.reset();

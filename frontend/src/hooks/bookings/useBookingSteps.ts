@@ -1,10 +1,11 @@
 import type { Booking } from '@chageun/domain/contracts/bookings';
-import { type BookingStep, holdsSlot, stepsOpenTo } from '@chageun/domain/rules/booking-windows';
+import { type BookingStep, holdsSlot, isVisitOver, stepsOpenTo } from '@chageun/domain/rules/booking-windows';
 import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { bookingKeys, fetchBooking, takeBookingStep } from '../../data/bookings';
+import { refreshInbox } from '../../data/notifications';
 import { failureText } from '../../i18n/failureText';
 import { confirm, toast } from '../../stores/feedback';
 import { type Milestone, milestonesOf } from '../../utils/bookingTimeline';
@@ -25,6 +26,7 @@ interface BookingSteps {
   query: UseQueryResult<Booking>;
   side: 'owner' | 'shop';
   milestones: Milestone[];
+  offersLogEntry: boolean;
   openSteps: BookingStep[];
   busyStep: BookingStep | undefined;
   begin: (step: BookingStep) => Promise<void>;
@@ -57,6 +59,11 @@ export function useBookingSteps(id: string): BookingSteps {
     },
   });
   const booking = query.data;
+  const status = booking?.status;
+  // Reading a booking marks its notifications as read.
+  useEffect(() => {
+    if (status) void refreshInbox();
+  }, [status]);
 
   const ownerIsSure = (): Promise<boolean> =>
     confirm({
@@ -71,6 +78,7 @@ export function useBookingSteps(id: string): BookingSteps {
     query,
     side,
     milestones: booking ? milestonesOf(booking, side, now) : [],
+    offersLogEntry: side === 'owner' && booking !== undefined && isVisitOver(booking, now),
     openSteps: booking ? stepsOpenTo(side, booking, now) : [],
     busyStep: taking.isPending ? taking.variables.step : undefined,
     async begin(step) {

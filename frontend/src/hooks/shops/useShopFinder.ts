@@ -36,6 +36,7 @@ interface TradeFilter {
 export interface ShopFinder extends TradeFilter {
   typed: string;
   setTyped: (typed: string) => void;
+  chooseDistrict: (district: District) => void;
   locate: () => Promise<void>;
   /** Null in a search by district. */
   origin: Position | null;
@@ -75,7 +76,8 @@ export function useShopFinder(): ShopFinder {
   const remembered = useUser().district;
   const filter = useTradeFilter();
   const [radiusKm, setRadiusKm] = useState(USUAL_RADIUS_KM);
-  const [typed, setTyped] = useState<string | null>(null);
+  // A chosen district is shown in the owner's language and asked for by its exact name.
+  const [entry, setEntry] = useState<{ shown: string; asked: string } | null>(null);
   const { data: whereabouts, refetch: findAgain } = useQuery({
     queryKey: ['whereabouts'],
     queryFn: () => device().location.find(),
@@ -84,7 +86,7 @@ export function useShopFinder(): ShopFinder {
     staleTime: ({ state }) => (state.data === 'refused' ? Infinity : POSITION_FRESH_MS),
   });
   const trouble = typeof whereabouts === 'string' ? whereabouts : null;
-  const district = (useSettled(typed) ?? (trouble && remembered) ?? '').trim();
+  const district = (useSettled(entry)?.asked ?? (trouble && remembered) ?? '').trim();
   const origin = typeof whereabouts === 'object' && !district ? whereabouts : null;
 
   const place = origin ? { ...origin, radiusKm } : district && { district };
@@ -104,7 +106,7 @@ export function useShopFinder(): ShopFinder {
     placeholderData: keepPreviousData,
   });
 
-  const toRemember = trouble && typed !== null && !found.isPlaceholderData ? meant?.name : undefined;
+  const toRemember = trouble && entry && !found.isPlaceholderData ? meant?.name : undefined;
   useEffect(() => {
     // If this fails, the only cost is typing the district again next time.
     if (toRemember) updateProfile({ district: toRemember }).catch(() => undefined);
@@ -112,12 +114,13 @@ export function useShopFinder(): ShopFinder {
 
   return {
     ...filter,
-    typed: typed ?? (meant ? districtName(meant) : district),
-    setTyped,
+    typed: entry?.shown ?? (meant ? districtName(meant) : district),
+    setTyped: (typed) => setEntry({ shown: typed, asked: typed }),
+    chooseDistrict: (chosen) => setEntry({ shown: districtName(chosen), asked: chosen.name }),
     async locate() {
       const { data } = await findAgain();
       if (typeof data === 'string') toast.info(t(`shops.locating.${data}`));
-      else setTyped(null);
+      else setEntry(null);
     },
     origin,
     radiusKm,

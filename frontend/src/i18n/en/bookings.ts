@@ -16,6 +16,7 @@ export const bookings = {
     cancelled: 'Cancelled',
     completed: 'Completed',
   },
+  weekdayAndTime: '{{weekday}}, {{time}}',
   timeLeft: '{{span}} left',
   deletedCar: 'Deleted car',
   car: 'Car',
@@ -86,11 +87,11 @@ export const bookings = {
   },
   log: {
     title: 'Add this visit to your log',
-    message: 'Enter what you paid, and the next due dates follow by themselves.',
+    message: "Enter what you paid and we'll work out what is due next.",
     add: 'Add to log',
     done: 'This visit is in your log.',
   },
-  bookAgain: 'Book another time',
+  bookAgain: 'Book again',
   otherShops: 'Other shops',
   errors: {
     slot_not_offered: "That time isn't offered any more. Choose another.",

@@ -19,6 +19,7 @@ export const bookings: Korean<typeof english> = {
     cancelled: '취소됨',
     completed: '정비 완료',
   },
+  weekdayAndTime: '{{weekday}}요일 {{time}}',
   timeLeft: '{{span}} 남음',
   deletedCar: '삭제된 차량',
   car: '차량',

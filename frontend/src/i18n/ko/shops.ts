@@ -39,7 +39,7 @@ export const shops: Korean<typeof english> = {
   },
   open: '영업 중',
   closed: '휴무',
-  opensToday: '오늘 {{time}}',
+  opensToday: '{{time}} 오픈',
   opensTomorrow: '내일 {{time}}',
   opensLater: '{{day}} {{time}}',
   rating: '평점',
