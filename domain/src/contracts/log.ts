@@ -135,10 +135,6 @@ export function isExpense(entry: LogEntry): entry is Expense {
   return 'amountKrw' in entry;
 }
 
-export function kindOf(entry: LogEntry): EntryKind {
-  return isExpense(entry) ? 'expense' : 'odometer';
-}
-
 /** What a form hands over. Without an id it is a new entry. */
 export type ExpenseDraft = Omit<z.input<typeof expenseFieldsSchema>, 'serviceItemId'> & { id?: string };
 export type OdometerDraft = z.input<typeof odometerFieldsSchema> & { id?: string };

@@ -14,7 +14,7 @@ export interface LogView extends PeriodChoice {
 }
 
 export const NO_FILTER: ExpenseFilter = { search: '', categories: [] };
-export const THIS_MONTH: LogView = { unit: 'month', date: null, filter: null };
+const THIS_MONTH: LogView = { unit: 'month', date: null, filter: null };
 
 const useLogViews = create<Record<string, LogView>>(() => ({}));
 

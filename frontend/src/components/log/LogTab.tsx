@@ -9,7 +9,7 @@ import { NO_FILTER } from '../../stores/logView';
 import { EFFICIENCY_UNIT, efficiencyWords } from '../../utils/efficiencyWords';
 import { formatKm, formatWon } from '../../utils/format';
 import { intervalTitle } from '../../utils/periodWords';
-import { Button, EmptyState, ErrorState, Skeleton, StatRow, Text, type Stat } from '../kit';
+import { Button, EmptyState, ErrorState, Skeleton, StatRow, Text, type Action, type Stat } from '../kit';
 import { WaitingReceipts } from '../scan/WaitingReceipts';
 import { SpendingSummary } from '../spending/SpendingSummary';
 import { AddEntryButton } from './AddEntryButton';
@@ -21,22 +21,30 @@ interface PartProps {
   log: LogTabView;
 }
 
+function BlankLog({ vehicle }: Pick<PartProps, 'vehicle'>): ReactElement {
+  const { t } = useTranslation();
+  const sold = vehicle.status === 'sold';
+  const scan: Action = {
+    label: t('log.add.scan'),
+    icon: 'line-scan',
+    onPress: () => router.push({ pathname: '/scan', params: { vehicleId: vehicle.id } }),
+  };
+  return (
+    <View className="pt-24">
+      <EmptyState
+        icon="receipt-text-outline"
+        message={t(sold ? 'log.empty.soldLog' : 'log.empty.log')}
+        action={sold ? undefined : scan}
+      />
+    </View>
+  );
+}
+
 function Overview({ vehicle, log }: PartProps): ReactElement {
   const { t } = useTranslation();
   if (log.status === 'loading') return <Skeleton heights={[400, 44, 60, 60]} />;
   if (log.status === 'failed') return <ErrorState failure={log.error} onRetry={log.retry} />;
-  if (log.blank && vehicle.status === 'sold')
-    return <EmptyState icon="notebook-outline" message={t('log.empty.soldLog')} />;
-  if (log.blank) {
-    const onPress = (): void => router.push({ pathname: '/scan', params: { vehicleId: vehicle.id } });
-    return (
-      <EmptyState
-        icon="receipt-text-outline"
-        message={t('log.empty.log')}
-        action={{ label: t('log.add.scan'), icon: 'line-scan', onPress }}
-      />
-    );
-  }
+  if (log.blank) return <BlankLog vehicle={vehicle} />;
 
   const { energy, efficiency, km, wonPerKm } = log.driving;
   const stat = (label: string, value: string | null): Stat => ({

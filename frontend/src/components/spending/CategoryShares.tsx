@@ -18,11 +18,15 @@ interface CategorySharesProps {
 // Rough widths of one character, which give each column the room of its longest cell so that the meters line up.
 const LETTER_WIDTH = { ko: 13, en: 7.6 };
 const DIGIT_WIDTH = 9.4;
+const PERCENT_WIDTH = 36;
+
+// The margins, icon and gaps of a row, and the shortest meter that is still worth reading.
+const WIDTH_BESIDE_WORDS = 100 + 56;
 
 export function CategoryShares({ shares, onOpen }: CategorySharesProps): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
-  const { fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   const rows = shares.map((share) => ({
     ...share,
     name: t(`log.category.${share.category}`),
@@ -31,31 +35,39 @@ export function CategoryShares({ shares, onOpen }: CategorySharesProps): ReactEl
   const nameWidth =
     Math.max(...rows.map(({ name }) => name.length)) * LETTER_WIDTH[useLocale()] * fontScale + 6;
   const amountWidth = Math.max(...rows.map(({ amount }) => amount.length)) * DIGIT_WIDTH * fontScale + 4;
+  const percentWidth = PERCENT_WIDTH * fontScale;
+  const meterFits = nameWidth + percentWidth + amountWidth + WIDTH_BESIDE_WORDS <= width;
   return (
     <View className="-mx-2 -my-2">
-      {rows.map(({ category, percent, name, amount }) => (
-        <Touchable
-          key={category}
-          aria-label={`${name}, ${amount}, ${percent}%`}
-          onPress={() => onOpen(category)}
-          style={styles.row}
-        >
-          <Icon name={CATEGORY_ICON[category]} size={19} tint={palette.category[category]} />
-          <Text style={[styles.name, { minWidth: nameWidth }]}>{name}</Text>
-          <View className="flex-1">
-            <Meter fraction={percent / 100} tint={palette.category[category]} />
-          </View>
-          <Text
-            variant="small"
-            colour="muted"
-            align="right"
-            style={{ minWidth: 30 * fontScale }}
-          >{`${percent}%`}</Text>
-          <Text variant="strong" align="right" style={{ minWidth: amountWidth }}>
-            {amount}
-          </Text>
-        </Touchable>
-      ))}
+      {rows.map(({ category, percent, name, amount }) => {
+        const meter = <Meter fraction={percent / 100} tint={palette.category[category]} />;
+        return (
+          <Touchable
+            key={category}
+            aria-label={`${name}, ${amount}, ${percent}%`}
+            onPress={() => onOpen(category)}
+            style={styles.row}
+          >
+            <View className="flex-row items-center gap-1.5">
+              <Icon name={CATEGORY_ICON[category]} size={19} tint={palette.category[category]} />
+              <Text fill={!meterFits} style={[styles.name, meterFits && { minWidth: nameWidth }]}>
+                {name}
+              </Text>
+              {meterFits && <View className="flex-1">{meter}</View>}
+              <Text
+                variant="small"
+                colour="muted"
+                align="right"
+                style={{ minWidth: percentWidth }}
+              >{`${percent}%`}</Text>
+              <Text variant="strong" align="right" style={{ minWidth: amountWidth }}>
+                {amount}
+              </Text>
+            </View>
+            {!meterFits && meter}
+          </Touchable>
+        );
+      })}
     </View>
   );
 }
@@ -63,13 +75,10 @@ export function CategoryShares({ shares, onOpen }: CategorySharesProps): ReactEl
 const styles = StyleSheet.create({
   row: {
     minHeight: TOUCH_TARGET,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    alignContent: 'center',
-    justifyContent: 'flex-end',
-    columnGap: 6,
+    justifyContent: 'center',
+    gap: 2,
     paddingHorizontal: 8,
+    paddingVertical: 4,
     borderRadius: RADIUS.control,
   },
   name: { fontSize: 14 },

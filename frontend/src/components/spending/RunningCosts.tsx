@@ -35,12 +35,17 @@ function Fills({
       </Text>
       {stretches.slice(0, shown).map((stretch) => (
         <View key={stretch.id} className="flex-row items-center gap-2">
-          <Text variant="small" style={{ minWidth: 60 }}>
-            {formatDate(stretch.date, 'day')}
-          </Text>
-          <Text variant="small" colour="muted" fill>
-            {dotted(formatKm(stretch.km), `${formatNumber(stretch.quantity, 1)} ${UNIT_OF_CATEGORY[energy]}`)}
-          </Text>
+          <View className="flex-1 flex-row flex-wrap gap-x-2">
+            <Text variant="small" style={{ minWidth: 60 }}>
+              {formatDate(stretch.date, 'day')}
+            </Text>
+            <Text variant="small" colour="muted" style={{ minWidth: 125 }}>
+              {dotted(
+                formatKm(stretch.km),
+                `${formatNumber(stretch.quantity, 1)} ${UNIT_OF_CATEGORY[energy]}`,
+              )}
+            </Text>
+          </View>
           <Text variant="smallStrong">{formatEfficiency(kmPerUnit([stretch]), energy, 2)}</Text>
         </View>
       ))}

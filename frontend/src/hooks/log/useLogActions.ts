@@ -7,6 +7,7 @@ import type {
 } from '@chageun/domain/contracts/log';
 import { onlineManager } from '@tanstack/react-query';
 import { logBook, syncLog } from '../../data/log/accountLog';
+import type { LogBook } from '../../data/log/logBook';
 import { i18n } from '../../i18n';
 import { toast } from '../../stores/feedback';
 import { changeLogView } from '../../stores/logView';
@@ -34,8 +35,8 @@ async function afterSave<Entry extends LogEntry>(saving: Promise<Entry>, quiet =
   return entry;
 }
 
-async function undoDelete(removed: LogEntry): Promise<void> {
-  await logBook().restore(removed);
+async function undoDelete(book: LogBook, removed: LogEntry): Promise<void> {
+  await book.restore(removed);
   void syncLog();
   toast.success(i18n.t('log.restored'));
 }
@@ -46,11 +47,12 @@ const ACTIONS: LogActions = {
   saveReading: (draft, options) =>
     afterSave(logBook().saveReading(draft, options?.odometerConfirmed), options?.quiet),
   deleteEntry: async (entry) => {
-    const removed = await logBook().remove(entry);
+    const book = logBook();
+    const removed = await book.remove(entry);
     void syncLog();
     toast.info(i18n.t('log.deleted'), {
       label: i18n.t('common.undo'),
-      onPress: () => void undoDelete(removed).catch(toast.failure),
+      onPress: () => void undoDelete(book, removed).catch(toast.failure),
     });
   },
 };
