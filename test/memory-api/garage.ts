@@ -27,7 +27,7 @@ function namesOf(model: string): Pick<SpecRecord, 'model' | 'modelKey' | 'modelE
   };
 }
 
-export const SAMPLE_SPEC: SpecRecord = {
+const SAMPLE_SPEC: SpecRecord = {
   ...NO_DETAILS,
   ...namesOf(AVANTE.name),
   plate: '123가4567',

@@ -11,7 +11,7 @@ export interface CsvFormat {
   delimiter: string;
 }
 
-export interface CsvBatch {
+interface CsvBatch {
   /** Empty rows are kept, so that rows can be numbered as a spreadsheet numbers them. */
   rows: string[][];
   fractionRead: number;

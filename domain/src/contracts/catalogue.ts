@@ -17,7 +17,7 @@ export const plateSchema = z
   .overwrite((typed) => parsePlate(typed) ?? typed)
   .refine((plate) => parsePlate(plate) !== null, 'Not a Korean plate, such as 123가4567');
 
-export const modelSchema = z.object({
+const modelSchema = z.object({
   key: z.string(),
   maker: z.string(),
   name: z.string(),

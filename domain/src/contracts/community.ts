@@ -14,7 +14,7 @@ import { route } from './route.ts';
 export const communityErrors = { own_content: 403, content_closed: 409 } as const;
 
 /** Reports hide a post or comment, and staff remove it. Either way only its author still sees it. */
-export const visibilitySchema = z.enum(['visible', 'hidden', 'removed']);
+const visibilitySchema = z.enum(['visible', 'hidden', 'removed']);
 export type Visibility = z.infer<typeof visibilitySchema>;
 
 export const writingSchema = z.object({
@@ -30,7 +30,7 @@ export const writingSchema = z.object({
 /** What a post and a comment have in common. */
 export type Writing = z.infer<typeof writingSchema>;
 
-export const postSchema = writingSchema.extend({
+const postSchema = writingSchema.extend({
   title: z.string(),
   model: z.string().nullable(),
   modelKey: z.string().nullable(),
@@ -41,7 +41,7 @@ export const postSchema = writingSchema.extend({
 });
 export type Post = z.infer<typeof postSchema>;
 
-export const commentSchema = writingSchema.extend({ postId: idSchema, isSolution: z.boolean() });
+const commentSchema = writingSchema.extend({ postId: idSchema, isSolution: z.boolean() });
 export type Comment = z.infer<typeof commentSchema>;
 
 export const commentDraftSchema = z.object({ body: text().min(1) });

@@ -17,7 +17,7 @@ export const lookupReportErrors = { report_closed: 409 } as const;
 const reportStatusSchema = z.enum(['open', 'fixed', 'rejected']);
 export type ReportStatus = z.infer<typeof reportStatusSchema>;
 
-export const lookupReportSchema = z.object({
+const lookupReportSchema = z.object({
   id: idSchema,
   senderId: idSchema,
   senderName: z.string(),

@@ -30,7 +30,7 @@ export const vehicleSchema = carSpecSchema.extend({
 });
 export type Vehicle = z.infer<typeof vehicleSchema>;
 
-export const vehicleDraftSchema = carSpecDraftSchema.extend({
+const vehicleDraftSchema = carSpecDraftSchema.extend({
   plate: plateSchema,
   specSource: specSourceSchema,
   startOdometerKm: odometerKmSchema,
@@ -39,7 +39,7 @@ export const vehicleDraftSchema = carSpecDraftSchema.extend({
 });
 export type VehicleDraft = z.infer<typeof vehicleDraftSchema>;
 
-export const vehicleChangesSchema = vehicleDraftSchema
+const vehicleChangesSchema = vehicleDraftSchema
   .omit({ specSource: true })
   .extend({ status: vehicleStatusSchema })
   .partial();

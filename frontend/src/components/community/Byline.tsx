@@ -9,7 +9,7 @@ import { dotted } from '../../utils/format';
 import { IconDisc, Text } from '../kit';
 
 const AVATAR_SIZE = 36;
-const AVATAR_TONES: Tone[] = ['info', 'chosen', 'success', 'primary'];
+const AVATAR_TONES: Tone[] = ['info', 'chosen', 'success'];
 
 /** A member's first letter, in a colour that stays theirs. */
 export function Avatar({ id, name }: { id: string | null; name: string | null }): ReactElement {
