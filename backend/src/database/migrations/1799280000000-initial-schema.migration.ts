@@ -512,6 +512,8 @@ export class InitialSchema1799280000000 implements MigrationInterface {
       CREATE UNIQUE INDEX "vehicles_one_active_plate" ON "vehicles"  ("owner_id", "plate") WHERE status = 'active';
       ALTER TABLE "sessions" ADD CONSTRAINT "FK_085d540d9f418cfbdc7bd55bb19"
         FOREIGN KEY ("user_id") REFERENCES "users"("id") ON DELETE CASCADE ON UPDATE NO ACTION;
+      ALTER TABLE "users" ADD CONSTRAINT "FK_39e0ab619d2865a101db749751a"
+        FOREIGN KEY ("shop_id") REFERENCES "shops"("id") ON DELETE NO ACTION ON UPDATE NO ACTION;
       ALTER TABLE "bookings" ADD CONSTRAINT "FK_a9fb0aebe968ad3adf92f90aa23"
         FOREIGN KEY ("shop_id") REFERENCES "shops"("id") ON DELETE CASCADE ON UPDATE NO ACTION;
       ALTER TABLE "bookings" ADD CONSTRAINT "FK_314ee41921742fb13c9309e4054"
