@@ -17,6 +17,9 @@ const FEATURES = join(__dirname, '../../memory-api');
 
 configure({ asyncUtilTimeout: 10_000 });
 
+// Reanimated's published stand-in leaves this hook out.
+Object.assign(require('react-native-reanimated'), { useReducedMotion: () => false });
+
 interface Options {
   /** Null starts signed out. */
   user?: Partial<User> | null;

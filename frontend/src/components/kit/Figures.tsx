@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
-import { TOUCH_TARGET } from '../../theme/sizes';
+import { useWindowDimensions, View } from 'react-native';
+import { PHONE_COLUMN, TOUCH_TARGET } from '../../theme/sizes';
 import { usePalette } from '../../theme/usePalette';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -13,11 +13,22 @@ export interface Stat {
   onPress?: () => void;
 }
 
+const CARD_MARGINS = 56;
+const DIGIT_WIDTH_EM = 0.62;
+
+/** The largest type in which the figures share one line of a card. */
+function fittingSize(stats: readonly Stat[], screenWidth: number): number {
+  const room = Math.min(screenWidth, PHONE_COLUMN) - CARD_MARGINS - 10 * stats.length;
+  const letters = stats.reduce((sum, { value, muted }) => sum + (muted ? 8 : Math.max(7, value.length)), 0);
+  return Math.max(12, Math.min(17, Math.floor(room / letters / DIGIT_WIDTH_EM)));
+}
+
 /** Figures side by side, divided by hairlines. */
 export function StatRow({ stats }: { stats: readonly Stat[] }): ReactElement {
   const palette = usePalette();
+  const fontSize = fittingSize(stats, useWindowDimensions().width);
   return (
-    <View className="flex-row">
+    <View className="flex-row flex-wrap gap-y-2">
       {stats.map(({ label, value, muted, onPress }, index) => {
         const Cell = onPress ? Touchable : View;
         return (
@@ -26,7 +37,7 @@ export function StatRow({ stats }: { stats: readonly Stat[] }): ReactElement {
             {...(onPress && { onPress })}
             style={{
               flexGrow: 1,
-              flexShrink: 1,
+              flexBasis: muted ? 0 : 'auto',
               minWidth: '26%',
               gap: 2,
               minHeight: TOUCH_TARGET,
@@ -39,10 +50,10 @@ export function StatRow({ stats }: { stats: readonly Stat[] }): ReactElement {
               {label}
             </Text>
             <Text
-              variant={muted ? 'small' : value.length > 9 ? 'strong' : 'subtitle'}
+              variant={muted ? 'small' : 'subtitle'}
               colour={muted ? 'muted' : 'text'}
               align="center"
-              style={{ lineHeight: 24 }}
+              style={[{ lineHeight: 24 }, !muted && { fontSize }]}
             >
               {value}
             </Text>
