@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { seoulDate } from '@chageun/domain/rules/seoul-clock';
+import { seoulDate } from '@chageun/domain/rules/seoul-time';
 import { program } from 'commander';
 import { Engine } from './engine.ts';
 import { THREADS_PER_WORKER } from './recogniser.ts';

@@ -1,16 +1,26 @@
-import type { QuoteReading, ReadingOutcome, ReceiptReading } from '@chageun/domain/contracts/recognition';
+import {
+  type QuoteReading,
+  type ReadingOutcome,
+  type ReceiptReading,
+  SURE_CONFIDENCE,
+} from '@chageun/domain/contracts/recognition';
 import { figuresOf } from './fields/figures.ts';
 import { readMerchant } from './fields/merchant.ts';
 import { readQuoteLines } from './fields/quote-lines.ts';
 import { type Findings, readReceipt, toReading, whyUnread } from './fields/receipt.ts';
-import { inkIn, weakestLetter } from './fields/rows.ts';
+import { type Finding, inkIn, weakestLetter } from './fields/rows.ts';
 import { isOutOfFocus } from './vision/focus.ts';
 import { decodeGrey, type GreyImage } from './vision/grey-image.ts';
 import { arrangeRows, regionOf } from './vision/layout.ts';
-import type { Phrase } from './vision/line-reader.ts';
+import { confidenceOf, type Phrase, textOf } from './vision/line-reader.ts';
 import { type PhotoText, PhotoTextReader } from './vision/photo-text.ts';
 
 const BEYOND_DOUBT = 0.97;
+const LOOKALIKES = [
+  { field: 'date', pattern: /20[12]\d|\d:\d\d|\d\/\d/ },
+  { field: 'amountKrw', pattern: /\d[,.] ?\d|00원?$|[합계액]/ },
+] as const;
+const MOST_LOOKALIKES = 6;
 const TURNS = [0, 270, 180, 90] as const;
 
 /** Photo to fields, in the calling process. */
@@ -53,10 +63,20 @@ function blameFocus<Outcome extends ReadingOutcome>(outcome: Outcome, image: Gre
   return outcome === 'noReceipt' && isOutOfFocus(image) ? 'blurred' : outcome;
 }
 
-/** The phrases that the fields were taken from, where a letter could be wrong. */
+/** The phrases that the fields came from; and, while the date or amount is in doubt, others like them. */
 function decisivePhrases({ phrases }: PhotoText, findings: Findings): Set<Phrase> {
-  const doubtful = Object.values(findings)
-    .flatMap((found) => found?.span ?? [])
-    .filter((span) => weakestLetter(span) < BEYOND_DOUBT);
-  return new Set(doubtful.flatMap(inkIn).flatMap((glyph) => phrases[glyph.phrase] ?? []));
+  const sources = Object.values(findings)
+    .flatMap((found: Finding<unknown> | undefined) => found?.span ?? [])
+    .filter((span) => weakestLetter(span) < BEYOND_DOUBT)
+    .flatMap(inkIn)
+    .flatMap((glyph) => phrases[glyph.phrase] ?? []);
+  const others = LOOKALIKES.filter(
+    ({ field }) => (findings[field]?.confidence ?? 0) < SURE_CONFIDENCE,
+  ).flatMap(({ pattern }) =>
+    phrases
+      .filter((phrase) => pattern.test(textOf(phrase)) && confidenceOf(phrase) < BEYOND_DOUBT)
+      .sort((a, b) => b.box.height - a.box.height)
+      .slice(0, MOST_LOOKALIKES),
+  );
+  return new Set([...sources, ...others]);
 }

@@ -1,5 +1,5 @@
 import type { QuoteReading, ReceiptReading } from '@chageun/domain/contracts/recognition';
-import { seoulDate } from '@chageun/domain/rules/seoul-clock';
+import { seoulDate } from '@chageun/domain/rules/seoul-time';
 import { Injectable, type OnApplicationShutdown } from '@nestjs/common';
 import { ApiError } from '../common/api-error.ts';
 import { Clock } from '../common/clock.ts';

@@ -47,13 +47,14 @@ export function readPastedText(pasted: string, today: string): Receipt {
   return receipt;
 }
 
-/** A message starts at a sender's mark, or at a card's name once the last one has its sum. */
+/** A message starts at a sender's mark, or at a card's name once the last one has its sum and time. */
 function splitMessages(text: string): string[] {
   return text.split(SENDER).flatMap((part) => {
     const messages: string[] = [];
     let current = '';
     for (const line of part.replace(RUNNING_TOTAL, '').split('\n')) {
-      const opens = (CARD.test(line) && /카드|승인|취소|[\d*]{4}/.test(line)) || SUM.test(line);
+      const namesCard = CARD.test(line) && /카드|승인|취소|\]|[\d*]{4}/.test(line);
+      const opens = (namesCard && WHEN.test(current)) || SUM.test(line);
       if (opens && SUM.test(current)) {
         messages.push(current);
         current = '';

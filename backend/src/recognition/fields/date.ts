@@ -2,7 +2,16 @@ import { best, clamp, groupBy, logistic, sum } from '../statistics.ts';
 import { DATE_LABELS } from '../vocabulary/dates.ts';
 import { NOTICE } from '../vocabulary/notices.ts';
 import { datesIn, type PrintedDate } from './printed-dates.ts';
-import { cellsOf, columnGap, type Finding, type Row, squeeze, textIn, weakestLetter } from './rows.ts';
+import {
+  cellsOf,
+  columnGap,
+  type Finding,
+  type Row,
+  type Span,
+  squeeze,
+  textIn,
+  weakestLetter,
+} from './rows.ts';
 
 interface Vote extends PrintedDate {
   score: number;
@@ -37,7 +46,11 @@ export function readDate(rows: readonly Row[], today: string): Finding<string> |
   return {
     value: winner.date,
     span: best(winner.group, (vote) => vote.score)?.span,
-    confidence: Math.min(chosen, 1 - misread, outranked ? 0.5 : 1),
+    confidence: Math.min(
+      chosen,
+      1 - misread,
+      outranked || winner.group.every((vote) => vote.lopsided) ? 0.5 : 1,
+    ),
   };
 }
 
@@ -47,7 +60,7 @@ function tally(votes: readonly Vote[]): number {
   return first + sum(repeats.slice(0, 3).map((score) => 1.5 + score / 4));
 }
 
-function scoreOf({ date, span, weight }: PrintedDate, rows: readonly Row[], today: string): number {
+function scoreOf({ date, span, weight, lopsided }: PrintedDate, rows: readonly Row[], today: string): number {
   const before = span.row.text.slice(0, span.start);
   const after = span.row.text.slice(span.end, span.end + 20);
   const weekday = WEEKDAY_AFTER.exec(after)?.[1];
@@ -55,7 +68,8 @@ function scoreOf({ date, span, weight }: PrintedDate, rows: readonly Row[], toda
   const age = Number(today.slice(0, 4)) - Number(date.slice(0, 4));
   const evidence = sum([
     weight,
-    labelVote({ date, span, weight }, rows),
+    labelVote(span, rows),
+    lopsided ? -2 : 0,
     TIME_AFTER.test(after) ? 1.5 : 0,
     weekday === undefined ? 0 : weekday === WEEKDAYS[new Date(date).getUTCDay()] ? 1.5 : -1,
     isPeriod ? -4 : 0,
@@ -64,7 +78,7 @@ function scoreOf({ date, span, weight }: PrintedDate, rows: readonly Row[], toda
   return evidence * (0.5 + 0.5 * weakestLetter(span)) * (age > USUAL_AGE_YEARS ? 0.25 : 1);
 }
 
-function labelVote({ span }: PrintedDate, rows: readonly Row[]): number {
+function labelVote(span: Span, rows: readonly Row[]): number {
   const before = { row: span.row, start: Math.max(0, span.start - 16), end: span.start };
   const rowAbove = rows[span.row.index - 1];
   const above =

@@ -12,7 +12,7 @@ const DIGIT_FOR: Record<string, string> = {
   Z: '2',
 };
 const AMONG_DIGITS =
-  /(?<=\d[,./:-]?)[OoDUIlBSZ]{1,2}(?=[,./:-]?\d)|(?<=\d[,.]\d{0,2})[OoDU]{1,3}(?![A-Za-z])/g;
+  /(?<=\d[,./:-]?)[OoDUIlBSZ]{1,2}(?=[,./:-]?\d)|(?<=[\dOo][,.]\d{0,2})[OoDU]{1,3}(?![A-Za-z])/g;
 
 /** A row's text with letters that stand among digits read as the digits they resemble. */
 export function withDigitsMended({ text }: Row): string {

@@ -18,8 +18,12 @@ export interface Figure {
 }
 
 const DOUBLE_WIDTH = String.raw`[1-9](?: \d){0,2}(?: ?[,.] ?\d \d \d)+`;
+const ONE_DIGIT_TO_A_BOX = String.raw`(?<!\d\s)[1-9](?:\s\d){3,7}(?=\s?원?$)`;
 const GROUPED = String.raw`[1-9]\d{0,2}(?:(?: ?[,.]{1,2} ?\d{3})+| 000)`;
-const NUMBER = new RegExp(String.raw`(?<!\d)(?:${DOUBLE_WIDTH}|${GROUPED}|\d+)(?!\d)`, 'g');
+const NUMBER = new RegExp(
+  String.raw`(?<!\d)(?:${DOUBLE_WIDTH}|${ONE_DIGIT_TO_A_BOX}|${GROUPED}|\d+)(?!\d)`,
+  'g',
+);
 const CODE_BEFORE = /(?:\d[-/:.,)*]|\*{2}|[#A-VX-Za-z])$/;
 const CODE_AFTER = /^(?:[-/:.,)]\d|-?\*{2}|[년월일시분초층호번길동종회명건장인])/;
 const UNIT_AFTER =

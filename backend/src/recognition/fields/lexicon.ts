@@ -12,13 +12,13 @@ export interface Match<Meaning> {
 interface Spelling<Meaning> {
   term: string;
   meaning: Meaning;
-  letters: string;
+  letters: number[];
+  tolerance: number;
   cost: number;
 }
 
 const FIRST_SYLLABLE = 0xac00;
-const SYLLABLES = 11_172;
-const COST_OF_WRONG_JAMO = [0, 0.4, 0.85, 1.2];
+const COST_OF_WRONG_JAMO = [0, 0.4, 0.85, 1.25];
 const COST_OF_LOST_LETTER = 1;
 /** By the number of letters in a term. */
 const TOLERANCE = [0, 0, 0.4, 0.8, 1.25, 1.3, 1.7];
@@ -30,10 +30,15 @@ export class Lexicon<Meaning extends string> {
   /** Each meaning lists its terms, separated by white space. */
   constructor(terms: Record<Meaning, string>) {
     this.spellings = (Object.keys(terms) as Meaning[]).flatMap((meaning) =>
-      words(terms[meaning]).flatMap((term) => [
-        { term, meaning, letters: term, cost: 0 },
-        ...withOneLetterLost(term).map((letters) => ({ term, meaning, letters, cost: COST_OF_LOST_LETTER })),
-      ]),
+      words(terms[meaning]).flatMap((term) =>
+        [term, ...withOneLetterLost(term)].map((spelling) => ({
+          term,
+          meaning,
+          letters: jamoCodes(spelling),
+          cost: spelling === term ? 0 : COST_OF_LOST_LETTER,
+          tolerance: /^\w{1,4}$/.test(term) ? 0 : (TOLERANCE[term.length] ?? 2) + 0.001,
+        })),
+      ),
     );
   }
 
@@ -56,15 +61,14 @@ export class Lexicon<Meaning extends string> {
 
   private candidates({ row, start, end }: Span): Match<Meaning>[] {
     const found = [...row.text.slice(start, end).matchAll(/[가-힣A-Za-z\d]/g)];
-    const text = found.join('').toUpperCase();
+    const text = jamoCodes(found.join('').toUpperCase());
     const place = (letter: number): number => start + (found[letter]?.index ?? 0);
     const matches: Match<Meaning>[] = [];
-    for (const { term, meaning, letters, cost: baseCost } of this.spellings) {
-      const tolerance = (TOLERANCE[term.length] ?? 2) + 0.001;
+    for (const { term, meaning, letters, tolerance, cost: baseCost } of this.spellings) {
       for (let first = 0; first + letters.length <= text.length; first++) {
         let cost = baseCost;
         for (let at = 0; at < letters.length && cost <= tolerance; at++) {
-          cost += letterCost(text.charCodeAt(first + at), letters.charCodeAt(at));
+          cost += letterCost(text[first + at] ?? 0, letters[at] ?? 0);
         }
         if (cost > tolerance) continue;
         const span = { row, start: place(first), end: place(first + letters.length - 1) + 1 };
@@ -100,12 +104,17 @@ function withOneLetterLost(term: string): string[] {
 }
 
 function letterCost(read: number, expected: number): number {
-  if (read === expected) return 0;
-  const a = read - FIRST_SYLLABLE;
-  const b = expected - FIRST_SYLLABLE;
-  if (a < 0 || b < 0 || a >= SYLLABLES || b >= SYLLABLES) return 1.3;
-  const initial = Math.floor(a / 588) !== Math.floor(b / 588);
-  const vowel = Math.floor(a / 28) % 21 !== Math.floor(b / 28) % 21;
-  const final = a % 28 !== b % 28;
-  return COST_OF_WRONG_JAMO[Number(initial) + Number(vowel) + Number(final)] ?? 0;
+  const difference = read ^ expected;
+  const wrong = (difference & 0xff0000 ? 1 : 0) + (difference & 0xff00 ? 1 : 0) + (difference & 0xff ? 1 : 0);
+  return COST_OF_WRONG_JAMO[wrong] ?? 0;
+}
+
+/** A byte each for a syllable's initial, vowel and final. Other letters differ in all three. */
+function jamoCodes(text: string): number[] {
+  return Array.from(text, (letter) => {
+    const code = letter.charCodeAt(0);
+    const syllable = code - FIRST_SYLLABLE;
+    if (syllable < 0) return code * 0x010101;
+    return (Math.floor(syllable / 588) << 16) | ((Math.floor(syllable / 28) % 21) << 8) | (syllable % 28);
+  });
 }

@@ -27,6 +27,7 @@ const ADDRESS = new RegExp(
     String.raw`특별시|광역시|\d+층|\d+번지|\d+호(?!점)`,
   ].join('|'),
 );
+const WEB_ADDRESS = /WWW|HTTP|\.COM|\.KR/;
 const PHONE = /(?<!\d)0\d{1,2}\s?[-)]\s?\d{3,4}-\d{4}/;
 const PERSON = new RegExp(`^[${SURNAMES}][가-힣*][^점]님?(?:외\\d명?)?$`);
 const COMPANY = /\([주유사재]\)|주식회사|유한회사|법인/;
@@ -77,14 +78,14 @@ function wordingScore({ span, label }: NameCandidate, name: string): number {
   );
   const isBrand = known.some(({ meaning }) => meaning === 'brand') || /^CU(?![A-Z])/.test(text);
   const isTrade = known.some(({ meaning }) => meaning === 'trade');
-  const isBranch = /[가-힣A-Z\d]{2}점\)?$/.test(text) && !/\d점$|가맹점$/.test(text);
+  const isBranch = /[가-힣A-Z\d]{2}점\)?$/.test(text) && !/(?:\d|가맹|편의|전문|음식|할인)점$/.test(text);
   const isNamed = label?.meaning === 'name';
   const isPlain = !isBrand && !isTrade && !isBranch;
   return sum([
     label ? LABEL_VOTES[label.meaning] * (1 - label.cost / label.term.length) : 0,
     Math.min(5, sum([isBrand ? 2.5 : 0, isTrade ? 2 : 0, isBranch ? 3 : 0, COMPANY.test(text) ? 2 : 0])),
     -7 * stockShare(span, text),
-    NOTICE.test(text) ? -8 : NOTICE.test(squeeze(span.row.text)) ? -2 : 0,
+    NOTICE.test(text) || WEB_ADDRESS.test(text) ? -8 : NOTICE.test(squeeze(span.row.text)) ? -2 : 0,
     INTERMEDIARIES.test(text) ? -4 : 0,
     ADDRESS.test(name) ? (isBranch ? -2 : -5) : 0,
     PERSON.test(text) && isPlain && !isNamed ? -2 : 0,
@@ -92,6 +93,7 @@ function wordingScore({ span, label }: NameCandidate, name: string): number {
     text.length <= 2 && isPlain ? -2 : 0,
     -0.3 * Math.max(0, text.length - 20),
     /[:*=%"?]|\d,\d{3}|\d월\d+일/.test(text) ? -2.5 : 0,
+    /^[^(]{2,}\)/.test(text) ? -2 : 0,
     -7 * Math.max(0, 0.9 - clarityOf(span)),
   ]);
 }
@@ -121,7 +123,13 @@ function placeScore({ span, label }: NameCandidate, landmarks: Landmarks): numbe
   ];
   return sum([
     Math.max(...nearness),
-    index < firstPriced ? 1.5 * 0.85 ** index : label ? 0 : Math.max(...nearness) > 0 ? -0.5 : -2,
+    index < firstPriced
+      ? 1.5 * 0.85 ** index
+      : label || details.length === 0
+        ? 0
+        : Math.max(...nearness) > 0
+          ? -0.5
+          : -2,
     priced.has(index) ? -3 : 0,
     clamp(1.5 * (heightOf(span) / usualHeight - 1), -0.5, 0.8),
   ]);

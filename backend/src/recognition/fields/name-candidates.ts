@@ -19,7 +19,9 @@ const LONGEST_NAME = 40;
 export function nameCandidates(rows: readonly Row[]): NameCandidate[] {
   let labelsAbove: Label[] = [];
   return rows.flatMap((row) => {
-    const labels = HEADER_LABELS.findAll(wholeRow(row), isSetApart);
+    const labels = HEADER_LABELS.findAll(wholeRow(row), isSetApart).sort(
+      (a, b) => a.span.start - b.span.start,
+    );
     const candidates = piecesOf(row, labels).map((span, place, pieces) => {
       const from = pieces[place - 1]?.end ?? 0;
       const before = labels.filter((label) => label.span.start >= from && label.span.end <= span.start);

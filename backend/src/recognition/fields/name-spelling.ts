@@ -3,8 +3,9 @@ import type { Span } from './rows.ts';
 
 /** A letter read more surely than this, by the length of the known word, is left as it is. */
 const SURE_LETTER = [0, 0, 0.7, 0.95, 0.995];
+const LIKE_BRANCH = '잼젬졈첨절접검침짐';
 const MENDED_CONFIDENCE = 0.9;
-const PROPRIETOR = new RegExp(String.raw`\s\([${SURNAMES}][가-힣][^점]\)$`);
+const PROPRIETOR = new RegExp(String.raw`(?:\s\([${SURNAMES}]|(?<=\(주\))\s?\([가-힣])[가-힣][^점]\)$`);
 
 /** A name with its doubtful letters mended from known words, and each letter's confidence. */
 export function spellName(span: Span): { name: string; confidences: number[] } {
@@ -24,6 +25,10 @@ export function spellName(span: Span): { name: string; confidences: number[] } {
   }
 
   const kept = letters.slice(span.start, span.end);
+  // Most long names end in 점, "branch".
+  const last = kept.at(-1);
+  if (last && kept.length > 5 && last.confidence < 0.9 && LIKE_BRANCH.includes(last.character))
+    last.character = '점';
   const name = kept.map((letter) => letter.character).join('');
   return { name: tidy(name), confidences: kept.filter(isLetter).map((letter) => letter.confidence) };
 }

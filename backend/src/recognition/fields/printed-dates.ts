@@ -6,6 +6,8 @@ export interface PrintedDate {
   span: Span;
   /** How unlikely it is that something else looks like this. */
   weight: number;
+  /** Month and day are padded differently, so a digit was probably lost. */
+  lopsided: boolean;
 }
 
 const YEAR = String.raw`(?<year>20[0-4]\d)`;
@@ -38,7 +40,7 @@ const FORMS = (
     [1, String.raw`(?<!\d)${SHORT_YEAR}[-/17]?${MONTH}[-/17]?${DAY}(?=\s\d\d:\d\d)`],
     [0.8, String.raw`${SHORT_YEAR}[-/]${MONTH}[-/]${DAY}(?=\s\d\d:)`],
     // Receipt numbers and barcodes often hold the date.
-    [0.6, `${YEAR}${MONTH}${DAY}`],
+    [0.8, `${YEAR}${MONTH}${DAY}`],
     [0.3, String.raw`(?<!\d)${SHORT_YEAR}${MONTH}${DAY}(?=${TIME}|-\d)`],
     [1, String.raw`(?<![\d/.-])${LOOSE_MONTH}[/.]${LOOSE_DAY}(?=\.?\s?(?:\(.\))?\s?\d\d?:\d\d)`],
     [0.5, String.raw`(?<!\d)${LOOSE_MONTH}월\s?${LOOSE_DAY}일`],
@@ -57,7 +59,7 @@ export function datesIn(row: Row, today: string): PrintedDate[] {
       const date = year
         ? calendarDate(2000 + (Number(year) % 100), monthNumber, Number(day))
         : latestSuchDay(monthNumber, Number(day), today);
-      if (date) dates.push({ date, span, weight });
+      if (date) dates.push({ date, span, weight, lopsided: /^(?:0\d \d|\d 0\d)$/.test(`${month} ${day}`) });
     }
   }
   return dates;

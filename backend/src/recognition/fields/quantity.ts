@@ -37,12 +37,14 @@ export function readQuantity(
   const readings = rows.flatMap((row) => readingsIn(row, unit)).slice(0, MOST_NUMBERS);
   const prices = rows.flatMap((row) => pricesIn(row, unit)).slice(0, MOST_NUMBERS);
 
-  const addsUp = ({ value, decimals, span }: Reading): boolean =>
+  const addsUp = ({ value, decimals, span, marked }: Reading): boolean =>
     prices.some((price) => {
       // Pumps round the litres, and tills round the sum to ten won.
       const slack = 10 + price.value * 10 ** -Math.max(2, decimals);
       const isItself = price.span.row === span.row && price.span.start === span.start;
-      return !isItself && sums.some((total) => Math.abs(price.value * value - total) <= slack);
+      // Among a shop's many numbers, some pair far apart will multiply out by chance.
+      const belongs = marked || price.marked || Math.abs(price.span.row.index - span.row.index) <= 1;
+      return belongs && !isItself && sums.some((total) => Math.abs(price.value * value - total) <= slack);
     });
   const strength = (reading: Reading): number => 4 * Number(reading.marked) + reading.decimals;
   const proven = best(

@@ -116,6 +116,9 @@ function meteredSums(figures: readonly Figure[], amount: number | undefined): nu
 /** Three buns at 1,500 also multiply out; only a meter sells fractions. */
 function isMetered(quantity: Quantity | undefined): boolean {
   return (
-    quantity !== undefined && quantity.addsUp && quantity.value > 3 && !Number.isInteger(quantity.value * 10)
+    quantity !== undefined &&
+    quantity.addsUp &&
+    quantity.value > 3 &&
+    Math.round(quantity.value * 1000) % 100 !== 0
   );
 }

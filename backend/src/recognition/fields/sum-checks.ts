@@ -64,7 +64,7 @@ export function arithmeticOf(figures: readonly Figure[]): (value: number) => num
       discounted.some(({ rest }) => rest === value) ? 2 : 0,
       discounted.some(({ from }) => from === value) ? -3 : 0,
       cashed.some(({ rest }) => rest === value) ? 2.5 : 0,
-      cashed.some(({ from, rest }) => from === value && printed.includes(rest)) ? -3 : 0,
+      cashed.some(({ from, rest }) => from === value && stated.includes(rest)) ? -3 : 0,
       split.some(({ from }) => from === value) ? 2 : 0,
       split.some(({ taken }) => taken === value) ? -3 : 0,
     ]);

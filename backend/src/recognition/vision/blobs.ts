@@ -1,7 +1,7 @@
 import { mean } from '../statistics.ts';
 import { type Box, meanAxis, type Point } from './geometry.ts';
 import type { Size } from './grey-image.ts';
-import { fitLine } from './line-shape.ts';
+import { fitLine, separateLines } from './line-shape.ts';
 
 /** A connected patch of the detector's map: the core of one piece of text. */
 interface Blob extends Point {
@@ -33,9 +33,12 @@ export function boxesInMap(map: Float32Array, size: Size): { boxes: Box[]; axis:
         weight: line.length ** 2 / (400 + (line.x - x) ** 2 + (line.y - y) ** 2),
       })),
     );
-  const boxes = blobs.map((blob) =>
-    fitLine(blob.pixels, axis + (lines.has(blob) ? tilt(blob) : tiltNear(blob))),
-  );
+  const boxes = blobs.flatMap((blob) => {
+    const nearby = axis + tiltNear(blob);
+    const parts = separateLines(blob.pixels, nearby).filter((part) => part.length >= SMALLEST_BLOB_PIXELS);
+    if (parts.length > 1) return parts.map((part) => fitLine(part, nearby));
+    return [fitLine(blob.pixels, lines.has(blob) ? axis + tilt(blob) : nearby)];
+  });
   return { boxes, axis };
 }
 

@@ -45,7 +45,7 @@ export function regionOf({ row, start, end }: Span, angle: number, photo: Size):
   const points = row.glyphs
     .slice(start, end)
     .flatMap((glyph) =>
-      corners({ ...rotate(glyph, angle), width: glyph.height, height: glyph.height, angle }),
+      corners({ ...rotate(glyph, angle), width: 1.5 * glyph.height, height: glyph.height, angle }),
     );
   const { left, right, top, bottom } = boundsOf(points);
   const thousandths = (pixels: number, whole: number): number =>

@@ -35,13 +35,20 @@ export class LineFinder {
     return new LineFinder(await openModel(models.detectionPath, threads));
   }
 
+  async find(image: GreyImage): Promise<FoundLines> {
+    const { width, height } = image;
+    const whole = { x: width / 2, y: height / 2, width, height, angle: 0 };
+    const found = await this.search(image, whole);
+    // The detector misses much of a text that runs vertically.
+    if (!runsAcross(found, whole)) return found;
+    return this.search(image, { ...whole, width: height, height: width, angle: Math.PI / 2 });
+  }
+
   /**
    * A glance at the whole photo is enough for large, level print. Otherwise it shows where the
    * text is, and a second look is cropped, levelled and scaled to suit.
    */
-  async find(image: GreyImage): Promise<FoundLines> {
-    const { width, height } = image;
-    const whole = { x: width / 2, y: height / 2, width, height, angle: 0 };
+  private async search(image: GreyImage, whole: Box): Promise<FoundLines> {
     const scale = scaleToFit(whole, GLANCE_PIXELS);
     const glance = await this.look(image, whole, scale);
     if (glance.boxes.length < FEWEST_LINES)
@@ -52,16 +59,18 @@ export class LineFinder {
       glance.boxes.map((box) => box.height),
       0.3,
     );
-    if (line * scale >= SMALLEST_CLEAR_LINE && Math.abs(glance.axis) < STEEPEST_TILT) return glance;
+    const isClear =
+      line * scale >= SMALLEST_CLEAR_LINE && Math.abs(glance.axis - whole.angle) < STEEPEST_TILT;
+    if (isClear || runsAcross(glance, whole)) return glance;
 
     const text = enclose(glance.boxes.flatMap(corners), glance.axis);
     const view = { ...text, width: text.width + 4 * line, height: text.height + 6 * line };
-    const closer = clamp(
-      COMFORTABLE_LINE / line,
-      scaleToFit(view, CLOSE_LOOK_PIXELS.fewest),
-      scaleToFit(view, CLOSE_LOOK_PIXELS.most),
+    const { fewest, most } = CLOSE_LOOK_PIXELS;
+    return this.look(
+      image,
+      view,
+      clamp(COMFORTABLE_LINE / line, scaleToFit(view, fewest), scaleToFit(view, most)),
     );
-    return this.look(image, view, closer);
   }
 
   private async look(image: GreyImage, area: Box, scale: number): Promise<FoundLines> {
@@ -80,6 +89,10 @@ export class LineFinder {
     const inside = onPhoto.filter(({ x, y }) => x > 0 && y > 0 && x < image.width && y < image.height);
     return { boxes: mergeOverlaps(inside), axis: axis + view.angle };
   }
+}
+
+function runsAcross({ axis }: FoundLines, view: Box): boolean {
+  return Math.abs(Math.sin(axis - view.angle)) > Math.SQRT1_2;
 }
 
 function scaleToFit({ width, height }: Box, pixels: number): number {
