@@ -6,6 +6,7 @@ import { join, resolve } from 'node:path';
 import { format, resolveConfig } from 'prettier';
 
 interface Manifest {
+  version: string;
   license?: string;
   dependencies?: Record<string, string>;
 }
@@ -38,7 +39,8 @@ function library(name: string): Work[] {
   const folder = ['frontend', '.'].map((base) => join(ROOT, base, 'node_modules', name)).find(existsSync);
   if (!folder || name.startsWith('@chageun/')) return [];
   const file = readdirSync(folder).find((entry) => /^licen[cs]e/i.test(entry));
-  return [{ name, licence: manifestIn(folder).license ?? name, text: file ? read(folder, file) : '' }];
+  const { version, license = name } = manifestIn(folder);
+  return [{ name: `${name} ${version}`, licence: license, text: file ? read(folder, file) : '' }];
 }
 
 /** The terms without any one holder's name, unwrapped so that a narrow screen can wrap them. */

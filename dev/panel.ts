@@ -1,9 +1,9 @@
-import { existsSync } from 'node:fs';
 import { readdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Server } from '../backend/src/create-server.ts';
 import { LOGINS } from './logins.ts';
 import type { Panel } from './panel.types.ts';
+import { SAMPLE_PLATES } from './samples/garage.ts';
 import type { CapturedDeliveries } from './stand-ins/captured-deliveries.ts';
 
 const RECEIPTS_DIRECTORY = join(import.meta.dirname, 'receipts/samples');
@@ -11,12 +11,8 @@ const MESSAGES_SHOWN = 20;
 
 /** Adds the routes that the app's dev panel reads. Call it before the server listens. */
 export async function servePanel(app: Server, sent: CapturedDeliveries): Promise<Omit<Panel, 'messages'>> {
-  const garage = new URL('samples/garage.ts', import.meta.url);
-  const { SAMPLE_PLATES = [] } = (existsSync(garage) ? await import(garage.href) : {}) as {
-    SAMPLE_PLATES?: Panel['plates'];
-  };
   const fastify = app.getHttpAdapter().getInstance();
-  const receipts = (await readdir(RECEIPTS_DIRECTORY).catch(() => []))
+  const receipts = (await readdir(RECEIPTS_DIRECTORY))
     .filter((name) => /\.(jpg|png)$/.test(name))
     .map((name) => ({ name, url: `/dev/receipts/${name}` }));
   for (const { name, url } of receipts) {

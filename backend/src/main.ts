@@ -8,6 +8,7 @@ import { SmtpMailSender } from './delivery/smtp-mail-sender.ts';
 import { Jobs } from './jobs/jobs.service.ts';
 import { startCrashReports } from './logging/crash-reports.ts';
 import { JsonLogger } from './logging/json-logger.ts';
+import { RecognitionService } from './recognition/recognition.service.ts';
 
 const LONGEST_DRAIN_MS = 25_000;
 
@@ -43,6 +44,10 @@ async function serve(settings: ProductionSettings): Promise<void> {
   await server.listen(settings.port, settings.host);
   await server.get(Jobs).start();
   log.log(`Listening on ${await server.getUrl()}`);
+  server
+    .get(RecognitionService)
+    .warmUp()
+    .catch((error: unknown) => log.error(error));
 
   await stopping;
   log.log('Stopping once the requests and jobs under way have finished');

@@ -1,13 +1,21 @@
-import { existsSync } from 'node:fs';
 import { DataSource } from 'typeorm';
 import type { Server } from '../../backend/src/create-server.ts';
 import { LOGINS } from '../logins.ts';
 import { signInDirectly } from '../people.ts';
 import type { MovableClock } from '../stand-ins/movable-clock.ts';
 import type { SampleContext } from './context.ts';
+import { load as care } from './care.ts';
+import { load as community } from './community.ts';
+import { load as enquiries } from './enquiries.ts';
+import { load as garage } from './garage.ts';
+import { load as log } from './log.ts';
+import { load as questions } from './questions.ts';
+import { load as quotes } from './quotes.ts';
+import { load as reports } from './reports.ts';
+import { load as shops } from './shops.ts';
 
 // Later ones build on earlier ones.
-const FEATURES = ['garage', 'care', 'log', 'shops', 'quotes', 'questions', 'reports', 'community'];
+const LOADERS = [garage, care, log, shops, enquiries, quotes, questions, reports, community];
 
 /** Fills an empty database through a server that is listening. */
 export async function loadSamples(app: Server, clock: MovableClock): Promise<void> {
@@ -20,15 +28,8 @@ export async function loadSamples(app: Server, clock: MovableClock): Promise<voi
     engineer: await signInDirectly(app, 'engineer', LOGINS.engineer),
     signIn: (role, details) => signInDirectly(app, role, details),
   };
-  for (const feature of FEATURES) {
-    const file = new URL(`${feature}.ts`, import.meta.url);
-    if (!existsSync(file)) continue;
-    try {
-      const { load } = (await import(file.href)) as { load: (context: SampleContext) => Promise<void> };
-      await load(context);
-    } catch (error) {
-      console.error(`SAMPLES FAILED: ${feature}`, error);
-    }
+  for (const load of LOADERS) {
+    await load(context);
     clock.reset();
     await context.database.query('DELETE FROM rate_limits');
   }

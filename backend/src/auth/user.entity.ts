@@ -1,5 +1,5 @@
 import type { Locale, Role } from '@chageun/domain/contracts/common';
-import { Check, Column, Entity, Index, PrimaryGeneratedColumn } from 'typeorm';
+import { Check, Column, Entity, ForeignKey, Index, PrimaryGeneratedColumn } from 'typeorm';
 
 @Entity('users')
 @Check('users_can_sign_in', 'email IS NOT NULL OR phone IS NOT NULL')
@@ -18,6 +18,7 @@ export class UserEntity {
   role!: Role;
 
   @Column('uuid', { nullable: true })
+  @ForeignKey('shops')
   @Index('users_of_shop', { where: 'shop_id IS NOT NULL' })
   shopId!: string | null;
 

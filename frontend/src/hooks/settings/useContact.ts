@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
+import { openURL } from 'expo-linking';
 import { contactQuery } from '../../data/account';
 import { toast } from '../../stores/feedback';
 
@@ -14,7 +14,7 @@ export function useContact(): Contact {
   const { data, refetch } = useQuery(contactQuery);
   const write = (): void => {
     if (data) {
-      Linking.openURL(`mailto:${data.email}`).catch(() => toast.info(t('settings.noMailApp', data)));
+      openURL(`mailto:${data.email}`).catch(() => toast.info(t('settings.noMailApp', data)));
     } else {
       toast.error(t('common.errors.network'));
       void refetch();
