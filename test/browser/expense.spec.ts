@@ -77,7 +77,10 @@ test('an expense is filled in from a link, checked, saved, edited and deleted', 
   await field(page, '주행거리').fill('4300');
   await press(page, '저장');
   await press(page, '고치기');
-  await field(page, '주행거리').fill('43000');
+  await field(page, '주행거리').clear();
+  await page.keyboard.type('43900');
+  // A digit corrected in the middle stays in its place.
+  for (const key of ['ArrowLeft', 'ArrowLeft', 'Backspace', '5']) await page.keyboard.press(key);
   await press(page, '뒤로');
   await page.getByRole('dialog').getByRole('button').first().click();
   await press(page, '저장');
@@ -85,7 +88,7 @@ test('an expense is filled in from a link, checked, saved, edited and deleted', 
     date: '2025-03-05',
     category: 'maintenance',
     amountKrw: 78_000,
-    odometerKm: 43_000,
+    odometerKm: 43_500,
     serviceItemIds: [service.id],
   };
   await expect.poll(() => expensesOf(owner)).toMatchObject([saved]);

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setImmediate } from 'node:timers/promises';
 import { photoIdOf, type PhotoSize, photoUrlOf, type UploadedPhoto } from '@chageun/domain/contracts/photos';
 import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager, type FindOptionsWhere, In, LessThanOrEqual, Not } from 'typeorm';
@@ -66,7 +67,10 @@ export class PhotosService {
   ): Promise<[UploadedPhoto, Result]> {
     const size = await checkPhoto(original);
     await this.rateLimits.consume(UPLOADS, senderId);
-    const [{ jpegs, width, height }, result] = await Promise.all([reEncode(original, size), work()]);
+    const working = work();
+    // Work that is refused outright, as in a burst, must not cost a re-encoding.
+    await Promise.race([working, setImmediate()]);
+    const [{ jpegs, width, height }, result] = await Promise.all([reEncode(original, size), working]);
     const id = randomUUID();
     // The row comes first, so that the sweep also finds the files of an upload that broke off.
     await this.database.manager.insert(PhotoEntity, { id, senderId, removeAt: this.endOfUnheldLife() });

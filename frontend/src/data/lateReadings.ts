@@ -2,18 +2,25 @@ import { isExpense } from '@chageun/domain/contracts/log';
 import type { ScannedReceipt } from '@chageun/domain/contracts/receipts';
 import { differingFields, overallConfidence } from '@chageun/domain/rules/receipt-review';
 import { logBook, syncLog, useLogSnapshot } from './log/accountLog';
-import { changeReceipt, type QueuedReceipt, removeReceipt, useReceiptQueue } from './receiptQueue';
+import {
+  changeReceipt,
+  findReceipt,
+  type QueuedReceipt,
+  removeReceipt,
+  useReceiptQueue,
+} from './receiptQueue';
 
 /** The photo joins the entry. Nothing that the owner typed changes. Returns whether there is anything to suggest. */
 async function attachToEntry(id: string, reading: ScannedReceipt): Promise<boolean> {
   // This write would otherwise undo an edit or delete made meanwhile on another device.
   await syncLog();
   const entry = await logBook().find(id);
-  if (!entry || !isExpense(entry)) return false;
-  await logBook().saveExpense(
-    { ...entry, receiptImageUrl: reading.receiptImageUrl, ocrConfidence: overallConfidence(reading) },
-    true,
-  );
+  if (!entry || !isExpense(entry) || !findReceipt(id)) return false;
+  await logBook().saveExpense({
+    ...entry,
+    receiptImageUrl: reading.receiptImageUrl,
+    ocrConfidence: overallConfidence(reading),
+  });
   void syncLog();
   return differingFields(reading, entry).length > 0;
 }

@@ -13,14 +13,14 @@ import {
   UNIT_OF_CATEGORY,
 } from '@chageun/domain/contracts/log';
 import type { ReviewedField, ReviewedValues } from '@chageun/domain/rules/receipt-review';
-import { groupDigits, readDecimal, readWholeNumber } from '@chageun/domain/rules/typed-number';
+import { groupDigits, readDecimal } from '@chageun/domain/rules/typed-number';
 import dayjs from 'dayjs';
 import { z } from 'zod';
 import { today } from '../utils/dates';
-import { orBlank, typedNumber } from './typedNumber';
+import { orBlank, readGrouped, typedNumber } from './typedNumber';
 
-export const typedAmountSchema = typedNumber(readWholeNumber, amountKrwSchema, 'expense.invalid.amount');
-export const typedKmSchema = typedNumber(readWholeNumber, odometerKmSchema, 'expense.invalid.km');
+export const typedAmountSchema = typedNumber(readGrouped, amountKrwSchema, 'expense.invalid.amount');
+export const typedKmSchema = typedNumber(readGrouped, odometerKmSchema, 'expense.invalid.km');
 
 export function coversServices(category: ExpenseCategory): boolean {
   return category === 'maintenance' || category === 'repair';
@@ -101,12 +101,12 @@ export function asReviewed({
   odometerKm,
 }: ExpenseValues): ReviewedValues {
   return {
-    amountKrw: readWholeNumber(amountKrw),
+    amountKrw: readGrouped(amountKrw),
     category,
     date,
     merchant: merchant.trim(),
     quantity: readDecimal(quantity),
-    odometerKm: readWholeNumber(odometerKm),
+    odometerKm: readGrouped(odometerKm),
   };
 }
 

@@ -13,7 +13,7 @@ export interface Framing {
 }
 
 // Large enough to compare digits, and small enough to show the label beside them.
-const LINE_HEIGHT = 22;
+const LINE_HEIGHT = 18;
 const WIDEST_SHARE = 0.85;
 
 function turned(x: number, y: number, degrees: number): [number, number] {
@@ -25,7 +25,7 @@ function withinEdges(offset: number, overhang: number): number {
   return Math.min(slack, Math.max(-slack, offset));
 }
 
-/** Brings a region to the middle of a frame, as far as the photo's edges allow. Without one, fits the width. */
+/** Brings a region to the middle of a frame, as far as the photo's sides allow. Without one, fits the width. */
 export function frameRegion(frame: Size, photo: Size, turnDegrees: number, region?: PhotoRegion): Framing {
   const upright = (width: number, height: number): Size =>
     turnDegrees % 180 === 0 ? { width, height } : { width: height, height: width };
@@ -46,6 +46,6 @@ export function frameRegion(frame: Size, photo: Size, turnDegrees: number, regio
   return {
     scale,
     x: withinEdges(-x * scale, whole.width * scale - frame.width),
-    y: withinEdges(-y * scale, whole.height * scale - frame.height),
+    y: -y * scale,
   };
 }

@@ -1,5 +1,4 @@
 import type { ReviewedField } from '@chageun/domain/rules/receipt-review';
-import { groupDigits } from '@chageun/domain/rules/typed-number';
 import type { ReactElement, ReactNode } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +10,7 @@ import { CATEGORY_ICON } from '../../theme/icons';
 import { usePalette } from '../../theme/usePalette';
 import { today } from '../../utils/dates';
 import { Chip, ChipRow, DateField, FieldNote, FormField, TileGrid, ToggleRow } from '../kit';
+import { WholeNumberField } from './WholeNumberField';
 import { ServiceItemChooser } from '../maintenance/ServiceItemChooser';
 
 // The narrowest screen, at normal text size, on which two fields fit in a row.
@@ -62,14 +62,12 @@ export function ExpenseInputs({
   return (
     <>
       <View className="gap-1">
-        <FormField
+        <WholeNumberField
           {...typed('amountKrw')}
           large
           autoFocus={autoFocus}
           placeholder="0"
           suffix={t('expense.won')}
-          inputMode="numeric"
-          tidy={groupDigits}
         />
         {doubtNotes('amountKrw')}
       </View>
@@ -122,14 +120,7 @@ export function ExpenseInputs({
       <View className="gap-1">
         <View className={pair}>
           {unit && <FormField {...typed('quantity')} fill={paired} suffix={unit} inputMode="decimal" />}
-          <FormField
-            {...typed('odometerKm')}
-            fill={paired}
-            suffix="km"
-            placeholder={hints.lastKm}
-            inputMode="numeric"
-            tidy={groupDigits}
-          />
+          <WholeNumberField {...typed('odometerKm')} fill={paired} suffix="km" placeholder={hints.lastKm} />
         </View>
         {doubtNotes('quantity', 'odometerKm')}
         {hints.workedOut !== '' && <FieldNote text={hints.workedOut} />}

@@ -1,5 +1,4 @@
 import { carName } from '@chageun/domain/rules/car-names';
-import { groupDigits } from '@chageun/domain/rules/typed-number';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -9,6 +8,7 @@ import { useLocale } from '../../i18n';
 import { formatDate, today } from '../../utils/dates';
 import { formatKm } from '../../utils/format';
 import { Button, Card, CarDrawing, DateField, FormField, IconButton, Notice, Screen, Text } from '../kit';
+import { WholeNumberField } from './WholeNumberField';
 
 export function OdometerForm({ title, ...options }: OdometerFormOptions & { title: string }): ReactElement {
   const { t } = useTranslation();
@@ -42,15 +42,13 @@ export function OdometerForm({ title, ...options }: OdometerFormOptions & { titl
         </View>
         <CarDrawing bodyType={vehicle.bodyType} width={116} />
       </Card>
-      <FormField
+      <WholeNumberField
         large
         autoFocus
         control={control}
         name="km"
         label={t('expense.field.odometerKm')}
         suffix="km"
-        inputMode="numeric"
-        tidy={groupDigits}
         hint={driven}
         onSubmitEditing={save}
       />

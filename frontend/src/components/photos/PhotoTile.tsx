@@ -22,7 +22,14 @@ export function PhotoTile({ url, label, size = TILE_SIDE, onPress, children }: P
     <Touchable
       aria-label={label}
       onPress={onPress}
-      style={{ width: size, height: size, borderRadius: RADIUS.row, backgroundColor: palette.disc }}
+      style={{
+        width: size,
+        height: size,
+        borderRadius: RADIUS.row,
+        backgroundColor: palette.disc,
+        borderWidth: StyleSheet.hairlineWidth,
+        borderColor: palette.hairline,
+      }}
     >
       <StoredPhoto thumbnail url={url} style={StyleSheet.absoluteFill} />
       {children ? (

@@ -1,13 +1,14 @@
 import type { ServiceItem } from '@chageun/domain/contracts/maintenance';
 import { heldAgainst, serviceItemFor } from '@chageun/domain/rules/quote-flag';
-import { groupDigits, readWholeNumber } from '@chageun/domain/rules/typed-number';
 import { memo, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { BLANK_LINE } from '../../forms/quote';
+import { readGrouped } from '../../forms/typedNumber';
 import type { QuoteFields } from '../../hooks/quotes/useQuoteForm';
 import { Card, FieldNote, FormField, IconButton } from '../kit';
+import { WholeNumberField } from '../expense/WholeNumberField';
 import { PriceAgainstStandard } from './PriceAgainstStandard';
 import { StandardPicker } from './StandardPicker';
 
@@ -31,8 +32,8 @@ export const QuoteLineEditor = memo(function QuoteLineEditor({
   const typed = { ...BLANK_LINE, ...useWatch({ control, name }) };
   const priced = {
     item: typed.item,
-    priceKrw: readWholeNumber(typed.priceKrw) ?? 0,
-    quantity: readWholeNumber(typed.quantity) ?? 0,
+    priceKrw: readGrouped(typed.priceKrw) ?? 0,
+    quantity: readGrouped(typed.quantity) ?? 0,
   };
   const line = heldAgainst(priced, serviceItemFor(typed, serviceItems), vatIncluded);
   const field = { control, doubt: typed.doubtful, onChangeText: () => setValue(`${name}.doubtful`, false) };
@@ -56,14 +57,12 @@ export const QuoteLineEditor = memo(function QuoteLineEditor({
         }
       />
       <View className="flex-row gap-2">
-        <FormField
+        <WholeNumberField
           {...field}
           fill
           name={`${name}.priceKrw`}
           label={t('quotes.form.price')}
           suffix={t('expense.won')}
-          inputMode="numeric"
-          tidy={groupDigits}
         />
         <View className="w-24">
           <FormField

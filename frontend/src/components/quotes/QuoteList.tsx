@@ -25,7 +25,7 @@ export function QuoteList(): ReactElement {
         </PagedRows>
         <View style={{ height: FLOATING_BUTTON_CLEARANCE / 2 }} />
       </ScrollBody>
-      {query.data?.quotes.length !== 0 && <FloatingButton {...start} />}
+      {query.data?.items.length !== 0 && <FloatingButton {...start} />}
     </View>
   );
 }

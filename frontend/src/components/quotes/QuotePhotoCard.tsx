@@ -50,7 +50,7 @@ export function QuotePhotoCard({
           flush
           chevron
           icon="camera-outline"
-          tone="primary"
+          tone="plain"
           title={t('quotes.form.photo.title')}
           detail={t('quotes.form.photo.detail')}
         />

@@ -19,7 +19,7 @@ const MARKER = {
   sure: { line: PALETTES.light.primary, wash: PALETTES.dark.primary },
   doubtful: { line: PALETTES.light.warning, wash: PALETTES.dark.warning },
 };
-const WASH_ALPHA = '40';
+const WASH_ALPHA = '26';
 const MARKER_MARGIN = 4;
 // A phone draws about this many pixels for each point.
 const PIXELS_PER_POINT = 3;

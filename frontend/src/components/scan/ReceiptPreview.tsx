@@ -28,7 +28,14 @@ export function ReceiptPreview({ url, closeUp, onRemove }: ReceiptPreviewProps):
       <Touchable
         aria-label={t('scan.openPhoto')}
         onPress={() => setOpened(true)}
-        style={[styles.frame, { height: room * SHARE_OF_SCREEN, backgroundColor: palette.photoBackdrop }]}
+        style={[
+          styles.frame,
+          {
+            height: room * SHARE_OF_SCREEN,
+            backgroundColor: palette.photoBackdrop,
+            borderColor: palette.hairline,
+          },
+        ]}
       >
         {closeUp ? (
           <ReceiptCloseUp {...closeUp} />
@@ -64,6 +71,7 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     padding: 8,
     borderRadius: RADIUS.card,
+    borderWidth: 1,
     overflow: 'hidden',
   },
 });

@@ -32,7 +32,7 @@ function ReceiptReview({
 }: { vehicle: Vehicle; scan: Scan } & NonNullable<Scan['current']>): ReactElement {
   const { t } = useTranslation();
   const { step, enterByHand } = useReceiptStep(receipt);
-  const place = total > 1 ? ` ${number}/${total}` : '';
+  const place = total > 1 ? t('scan.place', { number, total }) : undefined;
   const retake = (): void => scan.retake(receipt.id);
   const discard = (): void => scan.discard(receipt.id);
 
@@ -44,7 +44,7 @@ function ReceiptReview({
     };
     return (
       <ExpenseForm
-        title={t('scan.review') + place}
+        title={place ?? t('scan.review')}
         vehicle={vehicle}
         receiptId={receipt.id}
         review={review}
@@ -54,7 +54,7 @@ function ReceiptReview({
   }
   return (
     <Screen
-      title={t('scan.title') + place}
+      title={place ?? t('scan.title')}
       actions={
         step.name === 'problem' && (
           <IconButton icon="trash-can-outline" label={t('scan.discard.action')} onPress={discard} />

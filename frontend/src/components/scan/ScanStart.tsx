@@ -88,6 +88,7 @@ function CardMessageSheet({ message }: { message: CardMessage }): ReactElement {
         control={message.control}
         name="text"
         label={t('scan.paste.field')}
+        placeholder={t('scan.paste.example')}
         hint={t('scan.paste.hint')}
         autoCorrect={false}
         style={{ height: 170 }}

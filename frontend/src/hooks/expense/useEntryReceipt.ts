@@ -26,6 +26,8 @@ export interface EntryReceipt {
   recorded: Pick<Expense, 'receiptImageUrl' | 'ocrConfidence'>;
   attach: (source: PhotoSource) => void;
   detach: () => void;
+  /** Stops offering a comparison for an entry that already holds its photo. */
+  endComparison: () => void;
   /** After a save. A photo that the entry does not hold yet stays queued, and joins it later. */
   settle: (savedToVehicleId: string) => Promise<void>;
 }
@@ -56,6 +58,9 @@ export function useEntryReceipt(id: string, vehicleId: string, expense: Expense 
     detach: () => {
       setDetachedUrl(expense?.receiptImageUrl);
       void removeReceipt(id);
+    },
+    endComparison: () => {
+      if (queued?.stage === 'differs') void removeReceipt(id);
     },
     // The reading may have arrived while a dialog held the save, so this goes by what was saved.
     settle: (savedTo) =>

@@ -114,7 +114,7 @@ export function useExpenseForm({
     serviceItemIds,
     hints: useExpenseHints(log, id, values),
     receipt,
-    check: useReceiptCheck(reading, fields),
+    check: useReceiptCheck(receipt, fields),
     carChoice: useCarChoice(expense ? null : reading, fields),
     saving: isSubmitting,
     save: () => void form.handleSubmit(save)().catch(sayNotSaved),

@@ -1,7 +1,7 @@
 import { type Reading, readingOn } from '@chageun/domain/rules/odometer';
-import { readWholeNumber } from '@chageun/domain/rules/typed-number';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { readGrouped } from '../../forms/typedNumber';
 import { formatDate } from '../../utils/dates';
 import { formatKm } from '../../utils/format';
 
@@ -27,7 +27,7 @@ export function usePreviousReading(
           date,
         );
   }, [timeline, entryId, date]);
-  const km = readWholeNumber(typedKm) ?? 0;
+  const km = readGrouped(typedKm) ?? 0;
   if (!previous || km <= previous.km) return { previous, driven: undefined };
   const style = previous.date.startsWith(date.slice(0, 4)) ? 'day' : 'full';
   return {

@@ -4,6 +4,7 @@ import { isEnergy } from '@chageun/domain/rules/expense';
 import { differingFields, doubtfulFields, type ReviewedField } from '@chageun/domain/rules/receipt-review';
 import { useState } from 'react';
 import { asReviewed, asTyped } from '../../forms/expense';
+import type { EntryReceipt } from './useEntryReceipt';
 import { canLog, type ExpenseFields } from './useExpenseFields';
 
 export interface ReceiptCheck {
@@ -21,7 +22,7 @@ export interface ReceiptCheck {
 
 /** Holds what is in the form against what was read from the receipt. */
 export function useReceiptCheck(
-  reading: ScannedReceipt | null,
+  { reading, endComparison }: EntryReceipt,
   { values, change, filledFrom, vehicle }: ExpenseFields,
 ): ReceiptCheck {
   const [checked, setChecked] = useState<ReviewedField[]>([]);
@@ -54,6 +55,9 @@ export function useReceiptCheck(
       for (const field of fields) change({ [field]: read[field] });
       setChecked(checked.filter((field) => !fields.includes(field)));
     },
-    declineSuggestions: () => setDeclined(reading),
+    declineSuggestions: () => {
+      setDeclined(reading);
+      endComparison();
+    },
   };
 }

@@ -3,7 +3,6 @@ import type { ServiceItem } from '@chageun/domain/contracts/maintenance';
 import type { ScannedQuote } from '@chageun/domain/contracts/quotes';
 import type { Vehicle } from '@chageun/domain/contracts/vehicles';
 import { totalWithVat } from '@chageun/domain/rules/quote-flag';
-import { readWholeNumber } from '@chageun/domain/rules/typed-number';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useState } from 'react';
@@ -20,6 +19,7 @@ import {
   quoteFormSchema,
   type QuoteValues,
 } from '../../forms/quote';
+import { readGrouped } from '../../forms/typedNumber';
 import { confirm, toast } from '../../stores/feedback';
 import { useDraft } from '../common/useDraft';
 import { useVehicles } from '../garage/useVehicles';
@@ -120,7 +120,7 @@ export function useQuoteForm(): QuoteFormModel {
     addLine: lines.fields.length < LIMITS.quoteLines ? () => lines.append(BLANK_LINE) : undefined,
     removeLine: lines.remove,
     totalKrw: totalWithVat(
-      draft.lines.map(({ priceKrw }) => ({ priceKrw: readWholeNumber(priceKrw) ?? 0 })),
+      draft.lines.map(({ priceKrw }) => ({ priceKrw: readGrouped(priceKrw) ?? 0 })),
       draft.vatIncluded,
     ),
     photo: useQuotePhoto((scanned) => void fillFrom(scanned)),

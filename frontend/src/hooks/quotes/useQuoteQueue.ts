@@ -18,6 +18,6 @@ export function useQuoteQueue(): QuoteQueue {
   const [status, setStatus] = useState<QuoteStatus>('pending');
   const [chosenId, choose] = useState<string>();
   const query = useQuotes(status);
-  const next = query.data?.quotes.find((quote) => quote.status === 'pending' && quote.id !== chosenId);
+  const next = query.data?.items.find((quote) => quote.status === 'pending' && quote.id !== chosenId);
   return { status, setStatus, query, chosenId, choose, moveOn: () => choose(wide ? next?.id : undefined) };
 }

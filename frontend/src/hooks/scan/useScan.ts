@@ -40,13 +40,15 @@ export function useScan(vehicle: Vehicle): Scan {
   const [ownIds, setOwnIds] = useState<string[]>([]);
   const [withWaiting, setWithWaiting] = useState(review === 'waiting');
   const [preparing, setPreparing] = useState<string[]>([]);
-  const [savedTo, setSavedTo] = useState<Vehicle[]>([]);
+  const [savedTo, setSavedTo] = useState<Vehicle>();
+  const [doneCount, setDoneCount] = useState(0);
   const [cameraRefused, setCameraRefused] = useState(false);
   const { draft: habit, updateDraft: setHabit } = useDraft<{ source?: PhotoSource }>('scan', {});
 
   const own = ownIds.flatMap((id) => unsaved.find((receipt) => receipt.id === id) ?? []);
   const toReview = withWaiting ? [...new Set([...own, ...unsaved])] : own;
-  const lastSavedTo = toReview.length + preparing.length === 0 ? savedTo.at(-1) : undefined;
+  const leftCount = toReview.length + preparing.length;
+  const lastSavedTo = leftCount === 0 ? savedTo : undefined;
   useEffect(() => {
     if (lastSavedTo) router.dismissTo(logOf(lastSavedTo.id));
   }, [lastSavedTo]);
@@ -94,9 +96,7 @@ export function useScan(vehicle: Vehicle): Scan {
 
   const [receipt] = toReview;
   return {
-    current: receipt
-      ? { receipt, number: savedTo.length + 1, total: savedTo.length + toReview.length + preparing.length }
-      : null,
+    current: receipt ? { receipt, number: doneCount + 1, total: doneCount + leftCount } : null,
     preparingUri: preparing[0],
     finished: lastSavedTo !== undefined,
     cameraRefused,
@@ -109,8 +109,14 @@ export function useScan(vehicle: Vehicle): Scan {
     waitingCount: unsaved.length,
     reviewWaiting: () => setWithWaiting(true),
     retake: (id) => void retake(id),
-    discard: (id) => void removeReceipt(id),
-    noteSaved: (car) => setSavedTo((cars) => [...cars, car]),
+    discard: (id) => {
+      setDoneCount(leftCount > 1 ? doneCount + 1 : 0);
+      void removeReceipt(id);
+    },
+    noteSaved: (car) => {
+      setDoneCount(doneCount + 1);
+      setSavedTo(car);
+    },
     enterByHand: () => router.replace({ pathname: '/expense', params: { vehicleId: vehicle.id } }),
   };
 }

@@ -1,6 +1,7 @@
 export const scan = {
   title: 'Scan receipt',
-  review: 'Check receipt',
+  review: 'Review',
+  place: 'Receipt {{number}}/{{total}}',
   start: {
     headline: 'Snap it, and it’s logged',
     tip: 'Lay it flat and fit it all in the frame',
@@ -61,6 +62,7 @@ export const scan = {
     title: 'Paste a card message',
     field: 'Card message',
     hint: 'For a self-service pump, paste the deposit, charge and cancellation together.',
+    example: 'Copy the text message from your card company and paste it here.',
     fromClipboard: 'Paste',
     read: 'Read message',
     noPayment: "We couldn't find a payment in this. Paste the whole message.",

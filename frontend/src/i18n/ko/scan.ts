@@ -4,6 +4,7 @@ import type { Korean } from '../words';
 export const scan: Korean<typeof english> = {
   title: '영수증 스캔',
   review: '영수증 확인',
+  place: '영수증 {{number}}/{{total}}',
   start: {
     headline: '찍기만 하면 기록 끝',
     tip: '반듯하게 펴서 전체가 나오게 찍어 주세요',
@@ -63,6 +64,7 @@ export const scan: Korean<typeof english> = {
     title: '카드 문자 붙여넣기',
     field: '카드 승인 문자',
     hint: '셀프 주유는 선승인, 실제 결제, 취소 문자를 함께 붙여 넣어 주세요.',
+    example: '카드사에서 받은 문자나 알림톡을 복사해서 붙여 넣어 주세요.',
     fromClipboard: '붙여넣기',
     read: '문자 읽기',
     noPayment: '결제 내용을 찾지 못했어요. 문자 전체를 붙여 넣어 주세요.',
