@@ -103,3 +103,15 @@ test("it outlives its car, and goes with the owner's account along with the shop
   expect(await notices(staff)).toEqual([]);
   expect(await hasPhotoFiles(server, photo)).toBe(false);
 });
+
+test("a deleted shop account's reply keeps its words and lists no photos", async () => {
+  const { owner, staff, enquire } = await bothSides();
+  const params = { id: (await enquire()).id };
+  await staff.call(enquiryRoutes.reply, {
+    params,
+    body: { body: '네', images: [await uploadPlainPhoto(staff)] },
+  });
+  await staff.call(accountRoutes.remove, { query: {} });
+  const { messages } = await owner.call(enquiryRoutes.get, { params });
+  expect(messages[1]).toMatchObject({ body: '네', authorId: null, images: [] });
+});

@@ -32,17 +32,17 @@ export const serviceItemSchema = z.object({
 });
 export type ServiceItem = z.infer<typeof serviceItemSchema>;
 
-export const lastDoneSchema = z.object({
+const lastDoneSchema = z.object({
   date: calendarDateSchema,
   km: odometerKmSchema.nullable().default(null),
 });
 export type LastDone = z.infer<typeof lastDoneSchema>;
 
 /** The owner's word on when an item was last done, with no expense behind it. */
-export const serviceMarkSchema = lastDoneSchema.extend({ key: z.string() });
+const serviceMarkSchema = lastDoneSchema.extend({ key: z.string() });
 export type ServiceMark = z.infer<typeof serviceMarkSchema>;
 
-export const serviceHistorySchema = z.object({
+const serviceHistorySchema = z.object({
   marks: z.array(serviceMarkSchema),
   /** The items that the car's log names. After a change of model they belong to the former one. */
   loggedItems: z.array(serviceItemSchema.pick({ id: true, key: true, name: true, nameEn: true })),

@@ -2,11 +2,11 @@ import { z } from 'zod';
 import { idParamsSchema, idSchema, instantSchema } from './common.ts';
 import { route } from './route.ts';
 
-export const matchingSaleSchema = z.object({ km: z.int(), priceKrw: z.int() });
+const matchingSaleSchema = z.object({ km: z.int(), priceKrw: z.int() });
 export type MatchingSale = z.infer<typeof matchingSaleSchema>;
 
 /** With too few sales, the prices, `medianKm` and `adjustmentPercent` are null. */
-export const valueEstimateSchema = z.object({
+const valueEstimateSchema = z.object({
   id: idSchema,
   vehicleId: idSchema,
   lowKrw: z.int().nullable(),

@@ -7,6 +7,7 @@ import { dotted, formatKm, formatNumber } from './format';
 
 const DAYS_A_MONTH = 365 / 12;
 const MOST_DAYS_COUNTED = 45;
+const NO_BREAK_SPACE = '\u00a0';
 
 function daysOrMonths(days: number): string {
   return days <= MOST_DAYS_COUNTED
@@ -62,7 +63,7 @@ export function doneWords({ date, km }: LastDone): string {
 
 export function nextWords({ byKm, byDate }: DueStatus): string {
   const km = byKm && formatKm(byKm.next);
-  const date = byDate && formatDate(byDate.next);
+  const date = byDate && formatDate(byDate.next).replaceAll(' ', NO_BREAK_SPACE);
   return km && date
     ? i18n.t('maintenance.item.either', { km, date })
     : (km ?? date ?? i18n.t('maintenance.noSchedule'));

@@ -4,6 +4,7 @@ import { readablePhone } from '@chageun/domain/rules/identifier';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLocale } from '../../i18n';
+import { PHONE_COLUMN } from '../../theme/sizes';
 import { dotted, formatKm } from '../../utils/format';
 import { Card, DetailRow } from '../kit';
 
@@ -16,7 +17,7 @@ export function SharedDetails({
   const { t } = useTranslation();
   const locale = useLocale();
   return (
-    <Card style={{ gap: 6 }} testID="shared-details">
+    <Card style={{ gap: 6, maxWidth: PHONE_COLUMN }} testID="shared-details">
       <DetailRow label={t('enquiries.shared.name')} value={ownerName} />
       {car && (
         <DetailRow
