@@ -3,13 +3,13 @@ import { aboutRoutes } from '@chageun/domain/contracts/about';
 import { authRoutes } from '@chageun/domain/contracts/auth';
 import { photoIdOf, photoRoutes } from '@chageun/domain/contracts/photos';
 import { Logger } from '@nestjs/common';
-import sharp from 'sharp';
 import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
 import { SmtpMailSender } from '../../backend/src/delivery/smtp-mail-sender.ts';
 import { Jobs } from '../../backend/src/jobs/jobs.service.ts';
 import { createScratchDatabase, runSql, type ScratchDatabase } from '../../dev/postgres.ts';
 import { addCar } from '../support/cars.ts';
 import { type Mailbox, startMailbox } from '../support/mailbox.ts';
+import { plainPhoto } from '../support/plain-photo.ts';
 import { type Relay, startRelay } from '../support/relay.ts';
 import { startTestServer, type TestServer } from '../support/server.ts';
 import { signInByMail } from './support/built-server.ts';
@@ -102,9 +102,7 @@ test('with the mail server away, asking for a code says so, and works once it is
 
 test('with photo storage away, photos are unavailable, the rest works, and they come back', async () => {
   const owner = await server.signIn();
-  const image = await sharp({ create: { width: 64, height: 64, channels: 3, background: 'teal' } })
-    .jpeg()
-    .toBuffer();
+  const image = await plainPhoto();
   const { url } = await owner.call(photoRoutes.upload, { image });
   const statuses = async () => [
     (await owner.attempt(photoRoutes.upload, { image })).status,

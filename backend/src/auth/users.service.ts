@@ -71,7 +71,10 @@ export class UsersService {
     return this.get(id);
   }
 
-  /** Adds work that foreign keys cannot do. It runs in the deleting transaction, while the rows still exist. */
+  /**
+   * Adds work that foreign keys cannot do. It runs in the deleting transaction, while the rows still exist.
+   * A step that updates a row must clear its link to the user too: `SET NULL` would recheck the row's other keys.
+   */
   beforeRemoval(step: RemovalStep): void {
     this.removalSteps.push(step);
   }

@@ -46,7 +46,7 @@ export class EnquiriesService {
     users.beforeRemoval((manager, ownerId) => this.forget(manager, ownerId));
     // A former employee's words stay in the thread, but their photos go with their account.
     users.beforeRemoval((manager, authorId) =>
-      manager.update(EnquiryMessageEntity, { authorId }, { images: [] }),
+      manager.update(EnquiryMessageEntity, { authorId }, { authorId: null, images: [] }),
     );
   }
 

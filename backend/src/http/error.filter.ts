@@ -23,13 +23,21 @@ export class ErrorFilter implements ExceptionFilter {
 
 export function sendError(error: unknown, reply: FastifyReply): void {
   const answer = toApiError(error);
-  if (answer.status >= 500) log.error(error);
+  logFailure(error, answer);
   if (answer.retryAfterSeconds) reply.header('Retry-After', answer.retryAfterSeconds);
   void reply
     .status(answer.status)
     .type('application/json')
     .header('Cache-Control', 'no-store')
     .send(answer.body);
+}
+
+/** Errors become crash reports. A busy spell or a race fails many requests alike, so it only warns. */
+function logFailure(error: unknown, answer: ApiError): void {
+  const isOurs = answer.status >= 500;
+  if (isOurs && !answer.retryAfterSeconds) log.error(error);
+  else if (isOurs || isForeignKeyViolation(error))
+    log.warn(String(answer.cause instanceof Error ? answer.cause : error));
 }
 
 function toApiError(error: unknown): ApiError {
