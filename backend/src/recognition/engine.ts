@@ -8,16 +8,15 @@ import { figuresOf } from './fields/figures.ts';
 import { readMerchant } from './fields/merchant.ts';
 import { readQuoteLines } from './fields/quote-lines.ts';
 import { type Findings, readReceipt, toReading, whyUnread } from './fields/receipt.ts';
-import { type Finding, inkIn, weakestLetter } from './fields/rows.ts';
+import { type Finding, inkIn } from './fields/rows.ts';
 import { isOutOfFocus } from './vision/focus.ts';
 import { decodeGrey, type GreyImage } from './vision/grey-image.ts';
 import { arrangeRows, regionOf } from './vision/layout.ts';
-import { confidenceOf, type Phrase, textOf } from './vision/line-reader.ts';
+import { type Phrase, spell } from './vision/line-reader.ts';
 import { type PhotoText, PhotoTextReader } from './vision/photo-text.ts';
 
-const BEYOND_DOUBT = 0.97;
 const LOOKALIKES = [
-  { field: 'date', pattern: /20[12]\d|\d:\d\d|\d\/\d/ },
+  { field: 'date', pattern: /20[12]\d|\d-\d\d-\d\d(?!\d)|\d:\d\d|\d\/\d/ },
   { field: 'amountKrw', pattern: /\d[,.] ?\d|00원?$|[합계액]/ },
 ] as const;
 const MOST_LOOKALIKES = 6;
@@ -67,14 +66,14 @@ function blameFocus<Outcome extends ReadingOutcome>(outcome: Outcome, image: Gre
 function decisivePhrases({ phrases }: PhotoText, findings: Findings): Set<Phrase> {
   const sources = Object.values(findings)
     .flatMap((found: Finding<unknown> | undefined) => found?.span ?? [])
-    .filter((span) => weakestLetter(span) < BEYOND_DOUBT)
+
     .flatMap(inkIn)
     .flatMap((glyph) => phrases[glyph.phrase] ?? []);
   const others = LOOKALIKES.filter(
     ({ field }) => (findings[field]?.confidence ?? 0) < SURE_CONFIDENCE,
   ).flatMap(({ pattern }) =>
     phrases
-      .filter((phrase) => pattern.test(textOf(phrase)) && confidenceOf(phrase) < BEYOND_DOUBT)
+      .filter((phrase) => pattern.test(spell(phrase.letters)))
       .sort((a, b) => b.box.height - a.box.height)
       .slice(0, MOST_LOOKALIKES),
   );

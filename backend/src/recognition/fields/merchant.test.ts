@@ -10,6 +10,7 @@ const merchantIn = (rows) => readMerchant(rows, figuresOf(rows));
 describe('the merchant', () => {
   test.each([
     ['상 호 : 새솔주유소 대표: 홍길동', '새솔주유소'],
+    ['홈플러스 | 예시점  123-45-67891', '홈플러스'],
     ['상호  명동보기식당', '명동보기식당'],
     ['가맹점  주식회사 가온', '주식회사 가온'],
     ['가맹점명 | 달맞이 | 합계  9,000', '달맞이'],

@@ -28,6 +28,7 @@ const ADDRESS = new RegExp(
   ].join('|'),
 );
 const WEB_ADDRESS = /WWW|HTTP|\.COM|\.KR/;
+const BARE_BRANCH = /^\S{2,6}점$/;
 const PHONE = /(?<!\d)0\d{1,2}\s?[-)]\s?\d{3,4}-\d{4}/;
 const PERSON = new RegExp(`^[${SURNAMES}][가-힣*][^점]님?(?:외\\d명?)?$`);
 const COMPANY = /\([주유사재]\)|주식회사|유한회사|법인/;
@@ -38,21 +39,28 @@ const WEAKEST_NAME = 1;
 /** Who was paid. */
 export function readMerchant(rows: readonly Row[], figures: readonly Figure[]): Finding<string> | undefined {
   const landmarks = landmarksOf(rows, figures);
-  const [winner, ...others] = nameCandidates(rows)
+  const ranked = nameCandidates(rows)
     .map((candidate) => {
       const spelling = spellName(candidate.span);
       const score = wordingScore(candidate, spelling.name) + placeScore(candidate, landmarks);
       return { ...candidate, ...spelling, score };
     })
     .sort((a, b) => b.score - a.score);
+  const [winner, ...others] = ranked;
   if (!winner || winner.score < WEAKEST_NAME) return undefined;
 
-  const rival = others.find(({ name }) => !namesTheSame(name, winner.name));
+  // "강서점" says where but not who, so the chain's name near it serves better.
+  const isChainNearby = ({ span, score }: (typeof ranked)[number]): boolean =>
+    score > WEAKEST_NAME &&
+    Math.abs(span.row.index - winner.span.row.index) <= 4 &&
+    NAME_WORDS.findAll(span, isUnmistakable).some(({ meaning }) => meaning === 'brand');
+  const shown = (BARE_BRANCH.test(winner.name) ? ranked.find(isChainNearby) : undefined) ?? winner;
+  const rival = others.find(({ name }) => name !== shown.name && !namesTheSame(name, winner.name));
   const lead = winner.score - Math.max(0, rival?.score ?? 0);
-  const chosen = logistic(Math.min(1.2 * (lead - 0.6), winner.score - 3));
-  const wrongShare = mean(winner.confidences.map((confidence) => 1 - confidence));
+  const chosen = logistic(Math.min(1.2 * (lead - 0.6), winner.score - 2.6));
+  const wrongShare = mean(shown.confidences.map((confidence) => 1 - confidence));
   const legible = logistic(25 * (0.13 - wrongShare));
-  return { value: winner.name, span: winner.span, confidence: Math.min(chosen, legible) };
+  return { value: shown.name, span: shown.span, confidence: Math.min(chosen, legible) };
 }
 
 function landmarksOf(rows: readonly Row[], figures: readonly Figure[]): Landmarks {

@@ -19,7 +19,7 @@ interface Reading {
 
 const METERS = {
   L: { sign: /^\s?(?:[Llℓ](?![A-Za-z])|리터)/, most: 400, prices: { lowest: 600, highest: 3500 } },
-  kWh: { sign: /^\s?k\s?[wv]{1,2}\s?[hn]/i, most: 250, prices: { lowest: 50, highest: 800 } },
+  kWh: { sign: /^\s?k\s?[wv]{0,2}\s?[hn]/i, most: 250, prices: { lowest: 50, highest: 800 } },
 };
 const QUANTITY_LABELS = new Lexicon({
   quantity: '주유량 충전량 판매량 급유량 충전전력량 전력량 사용량 수량 리터',
@@ -75,7 +75,28 @@ export function readQuantity(
     const confidence = contradicted ? 0.3 : 0.9 * weakestLetter(stated.span) ** 3;
     return { value: stated.value, span: stated.span, confidence, addsUp: false };
   }
+  const alone = readings.find((reading) => impliesWholePrice(reading, unit, sums));
+  if (alone) return { value: alone.value, span: alone.span, confidence: 0.7, addsUp: false };
   return expected && { value: Number(expected.quantity.toFixed(3)), confidence: 0.4, addsUp: false };
+}
+
+/** With the price unread, the sum over the right quantity still comes to a whole number of won. */
+function impliesWholePrice(
+  { value, decimals }: Reading,
+  unit: QuantityUnit,
+  sums: readonly number[],
+): boolean {
+  const { lowest, highest } = METERS[unit].prices;
+  // A sum misread as litres gives 1,000, and its supply price 1,100.
+  const isPlausible = (price: number): boolean =>
+    price >= lowest && price <= highest && ![1000, 1100].includes(price);
+  return (
+    decimals === 3 &&
+    sums.some(
+      (total) =>
+        isPlausible(Math.round(total / value)) && Math.abs(Math.round(total / value) * value - total) <= 2,
+    )
+  );
 }
 
 function readingsIn(row: Row, unit: QuantityUnit): Reading[] {

@@ -32,7 +32,8 @@ export function isPayment({ role }: Figure): boolean {
 
 function isVoidHeading(row: Row): boolean {
   const text = squeeze(row.text);
-  if (LONE_HEADING.test(text)) return !NOTICE.test(text);
+  // Beside a price, the same word strikes out one item.
+  if (LONE_HEADING.test(text)) return !NOTICE.test(text) && !/\d,\d{3}/.test(text);
   const match = VOID_HEADINGS.find(wholeRow(row));
   if (!match || !isUnmistakable(match)) return false;
   const rest = squeeze(row.text.slice(match.span.end));

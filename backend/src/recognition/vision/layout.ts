@@ -3,7 +3,7 @@ import type { Glyph, Row, Span } from '../fields/rows.ts';
 import { clamp, mean } from '../statistics.ts';
 import { boundsOf, type Box, corners, offset, pointIn, rotate } from './geometry.ts';
 import type { Size } from './grey-image.ts';
-import { type Phrase, textOf } from './line-reader.ts';
+import { type Phrase, spell } from './line-reader.ts';
 import type { PhotoText } from './photo-text.ts';
 
 /** In line heights. */
@@ -31,7 +31,7 @@ export function arrangeRows({ phrases, angle }: PhotoText): Row[] {
           row.text += separation(previous.box, phrase.box).gap > WIDE_GAP ? '\t' : ' ';
           row.glyphs.push(...glyphs.slice(0, 1));
         }
-        row.text += textOf(phrase).replace(/ /g, (space, place: number) => {
+        row.text += spell(phrase.letters).replace(/ /g, (space, place: number) => {
           const gap = (glyphs[place + 1]?.x ?? 0) - (glyphs[place - 1]?.x ?? 0);
           return gap > WIDE_GAP_BETWEEN_LETTERS * phrase.box.height ? '\t' : space;
         });

@@ -102,7 +102,7 @@ export class LineReader {
   }
 }
 
-export function textOf({ letters }: Phrase): string {
+export function spell(letters: readonly Letter[]): string {
   return letters.map((letter) => letter.character).join('');
 }
 

@@ -3,7 +3,9 @@ import { consensus } from './consensus.ts';
 import { bendAt, type Box, pointIn, upsideDown } from './geometry.ts';
 import type { GreyImage } from './grey-image.ts';
 import { LineFinder } from './line-finder.ts';
-import { confidenceOf, type Crop, LineReader, type Phrase } from './line-reader.ts';
+import { confidenceOf, type Crop, LineReader, type Phrase, spell } from './line-reader.ts';
+import { NumberReader } from './number-reader.ts';
+import { checkNumbers } from './second-opinion.ts';
 
 export interface PhotoText {
   phrases: Phrase[];
@@ -11,6 +13,7 @@ export interface PhotoText {
   angle: number;
 }
 
+const BEYOND_DOUBT = 0.95;
 /** Other framings of a box. Shifts and heights are in box heights. */
 const FRAMINGS = [
   { stretch: 1.3, height: 1, shift: 0 },
@@ -24,10 +27,15 @@ export class PhotoTextReader {
   private constructor(
     private readonly finder: LineFinder,
     private readonly reader: LineReader,
+    private readonly numbers: NumberReader,
   ) {}
 
   static async open(threads: number): Promise<PhotoTextReader> {
-    return new PhotoTextReader(await LineFinder.open(threads), await LineReader.open(threads));
+    return new PhotoTextReader(
+      await LineFinder.open(threads),
+      await LineReader.open(threads),
+      await NumberReader.open(threads),
+    );
   }
 
   async read(image: GreyImage): Promise<PhotoText> {
@@ -45,16 +53,26 @@ export class PhotoTextReader {
     return { phrases: phrases.map(clearest), angle: turned ? axis + Math.PI : axis };
   }
 
-  /** Reads the chosen phrases again in several framings, which then vote on each letter. */
+  /** Reads the chosen phrases with more care: other framings vote on doubtful letters, and a second model checks numbers. */
   async reread(image: GreyImage, text: PhotoText, chosen: ReadonlySet<Phrase>): Promise<PhotoText> {
-    const again = await this.reader.read(
-      image,
-      [...chosen].flatMap(({ box }) => reframe(box)),
+    const revised = new Map<Phrase, Phrase>();
+    for (const phrase of chosen) {
+      const agreed = await this.vote(image, phrase);
+      revised.set(phrase, await checkNumbers(agreed, (box) => this.numbers.read(image, box)));
+    }
+    return { ...text, phrases: text.phrases.map((phrase) => revised.get(phrase) ?? phrase) };
+  }
+
+  private async vote(image: GreyImage, phrase: Phrase): Promise<Phrase> {
+    const crops = reframe(phrase.box);
+    // A dropped letter leaves no trace in the confidence, so even a sure reading is tried once more.
+    const second = await this.reader.read(image, crops.slice(0, 1));
+    const isSure = phrase.letters.every(
+      ({ character, confidence }) => confidence >= BEYOND_DOUBT || !/[\p{L}\d]/u.test(character),
     );
-    const votes = new Map(
-      [...chosen].map((phrase) => [phrase, consensus(phrase, again.splice(0, FRAMINGS.length))]),
-    );
-    return { ...text, phrases: text.phrases.map((phrase) => votes.get(phrase) ?? phrase) };
+    const inked = ({ letters }: Phrase): string => spell(letters).replaceAll(' ', '');
+    if (isSure && second.every((reading) => inked(reading) === inked(phrase))) return phrase;
+    return consensus(phrase, [...second, ...(await this.reader.read(image, crops.slice(1)))]);
   }
 
   /** The model is trained to read nothing in upside-down text. */
