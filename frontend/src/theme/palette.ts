@@ -42,11 +42,11 @@ const light = {
     maintenance: '#545FB3',
     repair: '#B4501E',
     insurance: '#8A4A9E',
-    tax: '#6D5D50',
+    tax: '#6B4A36',
     parking: '#966D00',
     toll: '#B03A6F',
     wash: '#1B74C4',
-    other: '#667274',
+    other: '#7F8E9B',
   } satisfies Record<ExpenseCategory, string>,
 };
 
@@ -95,11 +95,11 @@ const dark: Palette = {
     maintenance: '#B0B8FF',
     repair: '#FFAE85',
     insurance: '#DFAAF0',
-    tax: '#D3C0B0',
+    tax: '#E2C7AE',
     parking: '#EBC15B',
     toll: '#FFA6C9',
     wash: '#8CC4FF',
-    other: '#AAB6B8',
+    other: '#8C9BA6',
   },
 };
 

@@ -1,8 +1,10 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
 import { Modal, Portal } from 'react-native-paper';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 export interface OverlayProps {
   label: string;
@@ -15,6 +17,12 @@ export interface OverlayProps {
 // the share sheet while a native modal is still closing.
 export function Overlay({ onClose, place, children }: OverlayProps): ReactElement {
   const { t } = useTranslation();
+  const { bottom } = useSafeAreaInsets();
+  const { height: keyboardShift } = useReanimatedKeyboardAnimation();
+  // KeyboardAvoidingView works from its own frame, which here would move with every step of its padding.
+  const aboveKeyboard = useAnimatedStyle(() => ({
+    paddingBottom: Math.max(0, -keyboardShift.value - bottom),
+  }));
   useEffect(() => Keyboard.dismiss(), []);
   return (
     <Portal>
@@ -25,9 +33,7 @@ export function Overlay({ onClose, place, children }: OverlayProps): ReactElemen
         style={[styles.modal, { justifyContent: place }]}
         contentContainerStyle={styles.content}
       >
-        <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.avoider}>
-          {children}
-        </KeyboardAvoidingView>
+        <Animated.View style={[styles.avoider, aboveKeyboard]}>{children}</Animated.View>
       </Modal>
     </Portal>
   );

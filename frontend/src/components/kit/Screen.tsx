@@ -22,7 +22,15 @@ interface ScrollBodyProps {
 }
 
 /** A scrolling column with the usual gutter and gaps, which keeps the focused field in view. */
-export function ScrollBody({ children, footer, onRefresh }: ScrollBodyProps): ReactElement {
+export function ScrollBody({
+  children,
+  footer,
+  onRefresh,
+  liftsFooter = false,
+}: ScrollBodyProps & {
+  /** Off inside a screen that does not scroll, which already ends above the keyboard. */
+  liftsFooter?: boolean;
+}): ReactElement {
   const palette = usePalette();
   const { bottom } = useSafeAreaInsets();
   const [refreshing, setRefreshing] = useState(false);
@@ -54,6 +62,7 @@ export function ScrollBody({ children, footer, onRefresh }: ScrollBodyProps): Re
       </KeyboardAwareScrollView>
       {footer ? (
         <KeyboardStickyView
+          enabled={liftsFooter}
           offset={{ opened: bottom }}
           style={[styles.footer, { backgroundColor: palette.page }]}
         >
@@ -99,7 +108,7 @@ export function Screen({
         <Header {...header} back={back ?? (inTabs ? false : '/')} />
         {pinned}
         {scrolls ? (
-          <ScrollBody footer={footer} onRefresh={onRefresh}>
+          <ScrollBody liftsFooter footer={footer} onRefresh={onRefresh}>
             {children}
           </ScrollBody>
         ) : (

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { useFeedback, type ToastAction } from '../../stores/feedback';
@@ -48,11 +49,13 @@ const LOOKS: ToastConfig = {
 
 export function ToastHost(): ReactElement {
   const { bottom } = useSafeAreaInsets();
+  // The library clears the keyboard on iOS only.
+  const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
   return (
     <Toast
       config={LOOKS}
       position="bottom"
-      bottomOffset={bottom + BOTTOM_GAP}
+      bottomOffset={Math.max(bottom, keyboardHeight) + BOTTOM_GAP}
       onShow={() => useFeedback.setState({ toastShown: true })}
       onHide={() => useFeedback.setState({ toastShown: false })}
     />

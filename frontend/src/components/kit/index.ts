@@ -20,6 +20,7 @@ export { Screen, ScrollBody } from './Screen';
 export { SearchField } from './SearchField';
 export { Segmented } from './Segmented';
 export { ActionSheet, Sheet, type MenuAction } from './Sheet';
+export { SheetTextField } from './SheetTextField';
 export { SplitView } from './SplitView';
 export { EmptyState, ErrorState, Loaded, Skeleton, StaleNotice } from './States';
 export { Text } from './Text';
