@@ -14,7 +14,8 @@ export type FuelType = z.infer<typeof fuelTypeSchema>;
 export const bodyTypeSchema = z.enum(['sedan', 'hatchback', 'suv', 'van']);
 export type BodyType = z.infer<typeof bodyTypeSchema>;
 
-export const idSchema = z.uuid().toLowerCase();
+/** Any UUID that PostgreSQL stores. Callers make their own ids, and not every maker sets the version bits. */
+export const idSchema = z.guid().toLowerCase();
 export const idParamsSchema = z.object({ id: idSchema });
 
 // ISO 8601 allows the year 0000, which PostgreSQL refuses.

@@ -10,7 +10,6 @@ import { vehicleSchema } from './vehicles.ts';
 const enquiryCarSchema = vehicleSchema
   .pick({ model: true, modelEn: true, year: true, fuelType: true })
   .extend({ mileageKm: z.int() });
-export type EnquiryCar = z.infer<typeof enquiryCarSchema>;
 
 const enquirySummarySchema = z.object({
   id: idSchema,
