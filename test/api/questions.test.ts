@@ -4,6 +4,7 @@ import { notificationRoutes } from '@chageun/domain/contracts/notifications';
 import { questionRoutes as routes } from '@chageun/domain/contracts/questions';
 import { vehicleRoutes } from '@chageun/domain/contracts/vehicles';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { UsersService } from '../../backend/src/auth/users.service.ts';
 import { loadServiceItems } from '../../dev/samples/care.ts';
 import { loadCatalogue } from '../support/cars.ts';
 import { addExpense } from '../support/log.ts';
@@ -211,6 +212,17 @@ describe('privacy', () => {
     expect((await stranger.attempt(routes.preview, { query: { vehicleId: car.id } })).status).toBe(404);
     expect((await stranger.call(routes.list, { query: {} })).items).toEqual([]);
     expect(await threadOf(owner, question)).toEqual(question);
+  });
+
+  test("an answer outlives its engineer's account, with no name or photos", async () => {
+    const { owner, ask } = await askingOwner(server);
+    const leaver = await server.signIn('engineer');
+    const question = await reply(leaver, await ask(), { images: [await uploadPlainPhoto(leaver)] });
+    await server.app.get(UsersService).remove(leaver.id, { erasePosts: false });
+    expect(await threadOf(owner, question)).toMatchObject({
+      claim: null,
+      messages: [{ body: question.messages[0].body, authorId: null, authorName: null, images: [] }],
+    });
   });
 
   test.each(['question', 'car'])(

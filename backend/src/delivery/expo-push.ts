@@ -5,7 +5,7 @@ import { PushSender, type PushFailure, type PushMessage, type PushReceipt, type 
 
 const MESSAGES_PER_SECOND = 600;
 
-export interface ExpoPushOptions {
+interface ExpoPushOptions {
   accessToken?: string;
   timeoutMs?: number;
 }

@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { AuthModule } from '../auth/auth.module.ts';
 import { LogModule } from '../log/log.module.ts';
 import { ServiceItemsModule } from '../maintenance/service-items.module.ts';
 import { NotificationsModule } from '../notifications/notifications.module.ts';
@@ -13,7 +14,7 @@ import { SavedRepliesService } from './saved-replies.service.ts';
 import { ThreadService } from './thread.service.ts';
 
 @Module({
-  imports: [LogModule, NotificationsModule, PhotosModule, ServiceItemsModule, VehiclesModule],
+  imports: [AuthModule, LogModule, NotificationsModule, PhotosModule, ServiceItemsModule, VehiclesModule],
   controllers: [QuestionsController, QueueController],
   providers: [CarContextService, QuestionsService, QueueService, SavedRepliesService, ThreadService],
 })

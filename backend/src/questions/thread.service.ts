@@ -9,6 +9,7 @@ import {
 import { dangerSignsIn, standingSigns } from '@chageun/domain/rules/safety';
 import { Injectable } from '@nestjs/common';
 import type { EntityManager } from 'typeorm';
+import { UsersService } from '../auth/users.service.ts';
 import type { Account } from '../common/account.ts';
 import { ApiError, notFound } from '../common/api-error.ts';
 import { ServiceItemsService } from '../maintenance/service-items.service.ts';
@@ -35,7 +36,13 @@ export class ThreadService {
     private readonly notifications: NotificationsService,
     private readonly photos: PhotosService,
     private readonly serviceItems: ServiceItemsService,
-  ) {}
+    users: UsersService,
+  ) {
+    // An engineer's words outlive their account, but their photos go with it.
+    users.beforeRemoval((manager, authorId) =>
+      manager.update(QuestionMessageEntity, { authorId }, { images: [] }),
+    );
+  }
 
   reply(author: Account, questionId: string, reply: NewReply): Promise<Question> {
     const { id = randomUUID(), body, images } = reply;

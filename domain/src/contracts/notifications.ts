@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { EVERY_ROLE, idSchema, instantSchema, pageOf, type Role } from './common.ts';
 import { route } from './route.ts';
 
-export const notificationKindSchema = z.enum([
+const notificationKindSchema = z.enum([
   'answers',
   'quotes',
   'maintenance',
@@ -21,12 +21,12 @@ export const NOTIFICATION_KINDS_OF: Record<Role, readonly NotificationKind[]> = 
 };
 
 /** A path inside the app. It starts with exactly one slash, so it can never name another site. */
-export const appLinkSchema = z
+const appLinkSchema = z
   .string()
   .max(300)
   .regex(/^\/\w[\w\-/?=&%,.:]*$/);
 
-export const notificationSchema = z.object({
+const notificationSchema = z.object({
   id: idSchema,
   kind: notificationKindSchema,
   title: z.string(),

@@ -38,7 +38,7 @@ export const questionErrors = {
   saved_replies_full: 409,
 } as const;
 
-export const questionStatusSchema = z.enum(['open', 'answered', 'closed']);
+const questionStatusSchema = z.enum(['open', 'answered', 'closed']);
 export type QuestionStatus = z.infer<typeof questionStatusSchema>;
 
 export const urgencySchema = z.enum(['stop', 'this_week', 'watch']);

@@ -1,6 +1,6 @@
 export type PushPermission = 'granted' | 'unasked' | 'refused';
 
-export interface PushListener {
+interface PushListener {
   arrived: () => void;
   /** Given the data of a push that was tapped, including the one that started the app. */
   opened: (data: unknown) => void;
