@@ -1,6 +1,6 @@
 import { ModelMatcher } from '@chageun/domain/rules/model-match';
 import { expect, test } from 'vitest';
-import { date, wholeNumber, yesOrNo } from './cells.ts';
+import { bodyType, date, wholeNumber, yesOrNo } from './cells.ts';
 
 const noModels = new ModelMatcher([]);
 const km = wholeNumber({ min: 0, max: 2_000_000 });
@@ -46,4 +46,24 @@ test('yes and no have many spellings, and anything else is refused', () => {
     ['TRUE', 'Y', '1', '예', 'false', 'N', '0', 'X'].map((cell) => yesOrNo.read(cell, noModels)),
   ).toEqual([true, true, true, true, false, false, false, false]);
   expect(() => yesOrNo.read('maybe', noModels)).toThrow('not one of yes, no');
+});
+
+test.each([
+  ['중형 세단', 'sedan'],
+  ['준중형차', 'sedan'],
+  ['Coupe', 'sedan'],
+  ['경차', 'hatchback'],
+  ['경형', 'hatchback'],
+  ['wagon', 'hatchback'],
+  ['경형 SUV', 'suv'],
+  ['소형SUV', 'suv'],
+  ['Mid-size crossover', 'suv'],
+  ['pickup', 'suv'],
+  ['대형 RV', 'van'],
+])('the body type %s is drawn as %s', (cell, drawn) => {
+  expect(bodyType.read(cell, noModels)).toBe(drawn);
+});
+
+test('a word that is no body type is refused', () => {
+  expect(() => bodyType.read('디젤', noModels)).toThrow('is not one of sedan, hatchback, suv, van');
 });

@@ -1,5 +1,5 @@
 import type { Model } from '@chageun/domain/contracts/catalogue';
-import { calendarDateSchema, type FuelType } from '@chageun/domain/contracts/common';
+import { type BodyType, calendarDateSchema, type FuelType } from '@chageun/domain/contracts/common';
 import { LIMITS } from '@chageun/domain/contracts/limits';
 import { readWholeNumber } from '@chageun/domain/rules/typed-number';
 import { BadValue, type Cell } from './import-kind.ts';
@@ -92,6 +92,21 @@ export const fuelType = choice<FuelType>({
   hybrid: ['hev', 'phev', '하이브리드'],
   electric: ['ev', '전기'],
 });
+
+const shape = choice<BodyType>({
+  sedan: ['saloon', 'coupe', 'convertible', '세단', '승용', '승용차', '쿠페', '컨버터블', '스포츠카'],
+  hatchback: ['hatch', 'wagon', 'estate', 'mini', 'city car', '해치백', '왜건', '경차', '경형', '박스카'],
+  suv: ['crossover', 'cuv', 'pickup', '크로스오버', '픽업', '픽업트럭'],
+  van: ['minivan', 'mpv', 'rv', 'truck', '밴', '미니밴', '승합', '승합차', '트럭', '화물', '화물차'],
+});
+
+const SIZE_CLASS =
+  /^(?:(?:소형|준?[중대]형)차?|경형(?=.)|(?:sub)?compact|small|medium|large|(?:mid|full)[- ]?size)\s*/i;
+
+/** The nearest of the shapes that the app draws. Lists that give only a size, such as 준중형, mean a sedan. */
+export const bodyType: Cell<BodyType> = {
+  read: (cell, models) => shape.read(cell.normalize('NFKC').replace(SIZE_CLASS, '') || 'sedan', models),
+};
 
 const answer = choice({
   yes: ['y', 'true', '1', 'o', '예'],

@@ -1,15 +1,7 @@
-import type { BodyType } from '@chageun/domain/contracts/common';
 import type { EntityManager } from 'typeorm';
 import { CatalogueService } from '../../catalogue/catalogue.service.ts';
-import { choice, listOf, optional, text } from '../cells.ts';
+import { bodyType, listOf, optional, text } from '../cells.ts';
 import { importKind } from '../import-kind.ts';
-
-const bodyType = choice<BodyType>({
-  sedan: ['saloon', '세단'],
-  hatchback: ['해치백'],
-  suv: [],
-  van: ['minivan', 'mpv', '밴', '미니밴', '승합'],
-});
 
 /** Cars saved before their model was listed get their guide and value once it is, and posts join its feed. */
 async function linkUnlisted(manager: EntityManager): Promise<void> {
