@@ -63,6 +63,13 @@ describe('every failure has the one shape', () => {
   });
 });
 
+test('an answer with data is never cached or run as a page', async () => {
+  expect(Object.fromEntries((await request('/contact')).headers)).toMatchObject({
+    'cache-control': 'no-store',
+    'content-security-policy': expect.stringContaining("default-src 'none'"),
+  });
+});
+
 test('a request that names JSON needs no body', async () => {
   const { headers } = await server.signIn();
   expect(
@@ -95,6 +102,7 @@ describe('the web build', () => {
     expect(await answer.text()).toBe(PAGE);
     expect(answer.headers.get('cache-control')).toBe('no-cache');
     expect(answer.headers.get('vary')).toContain('Accept');
+    expect(answer.headers.get('content-security-policy')).toContain("img-src 'self' blob: data:");
   });
 
   test.each(['/health', '/openapi.json'])('leaves %s to the API', async (path) => {

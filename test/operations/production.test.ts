@@ -1,10 +1,11 @@
 import { once } from 'node:events';
-import { cp, mkdtemp, readFile, rm } from 'node:fs/promises';
+import { cp, mkdtemp, readFile, rm, truncate, writeFile } from 'node:fs/promises';
 import { request } from 'node:http';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { authRoutes } from '@chageun/domain/contracts/auth';
 import { catalogueRoutes } from '@chageun/domain/contracts/catalogue';
+import { LIMITS } from '@chageun/domain/contracts/limits';
 import { photoIdOf, photoRoutes } from '@chageun/domain/contracts/photos';
 import { receiptRoutes } from '@chageun/domain/contracts/receipts';
 import { afterAll, beforeAll, expect, test, vi } from 'vitest';
@@ -93,6 +94,13 @@ test('from an empty database, an owner signs in, finds an imported plate and has
   for (const personal of ['first@example.com', owner.token, AVANTE.plate, encodeURIComponent(AVANTE.plate)]) {
     expect(server.output()).not.toContain(personal);
   }
+});
+
+test('an import file over 1 GB is refused unread', async () => {
+  const sparse = join(folder, 'huge.csv');
+  await writeFile(sparse, '');
+  await truncate(sparse, LIMITS.importBytes + 1);
+  await expect(operator('import', 'sales', sparse)).rejects.toThrow('at most 1 GB');
 });
 
 test('a granted role holds at once, for a session that is already open', async () => {

@@ -1,6 +1,5 @@
 import { LIMITS } from '@chageun/domain/contracts/limits';
 import compress from '@fastify/compress';
-import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import { FastifyAdapter } from '@nestjs/platform-fastify';
 import type { FastifyInstance, FastifyReply } from 'fastify';
@@ -9,18 +8,16 @@ import { sendError } from './error.filter.ts';
 import { serveWebBuild } from './web-build.ts';
 
 const SMALLEST_COMPRESSED_BYTES = 16 * 1024;
+const SMALLEST_STREAMED_BYTES = 64 * 1024;
 // Long enough for the largest photo on a weak mobile signal.
 const REQUEST_TIMEOUT_MS = 120_000;
 
-const CONTENT_POLICY = {
-  'img-src': ["'self'", 'blob:', 'data:'],
-  'connect-src': ["'self'", 'blob:', 'data:', 'https://*.sentry.io'],
-  'frame-src': ["'self'", 'blob:'],
-  'font-src': ["'self'", 'data:'],
-  'style-src': ["'self'", "'unsafe-inline'"],
-  // TLS ends at the operator's proxy, and a first try on localhost has none.
-  'upgrade-insecure-requests': null,
-};
+// All that an answer needs when it is not a page. A phone that polls pays for every byte of them.
+const DATA_HEADERS = new Map([
+  ['Content-Security-Policy', "default-src 'none'; frame-ancestors 'none'"],
+  ['X-Content-Type-Options', 'nosniff'],
+  ['Cache-Control', 'no-store'],
+]);
 
 /** Fastify, with everything that applies to all routes. */
 export async function createHttpAdapter(settings: Settings): Promise<FastifyAdapter> {
@@ -34,27 +31,30 @@ export async function createHttpAdapter(settings: Settings): Promise<FastifyAdap
     multipart: false,
     skipMiddie: true,
   });
-  adapter.enableCors({
-    origin: settings.webOrigins,
-    methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
-    exposedHeaders: ['Date', 'Retry-After'],
-    maxAge: 7_200,
-  });
+  if (settings.webOrigins.length > 0) {
+    adapter.enableCors({
+      origin: settings.webOrigins,
+      methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+      exposedHeaders: ['Date', 'Retry-After'],
+      maxAge: 7_200,
+    });
+  }
 
   const fastify = adapter.getInstance<FastifyInstance>();
-  await fastify.register(helmet, {
-    contentSecurityPolicy: { directives: CONTENT_POLICY },
-    crossOriginResourcePolicy: { policy: 'cross-origin' },
-  });
   await fastify.register(compress, {
     encodings: ['gzip'],
     threshold: SMALLEST_COMPRESSED_BYTES,
+    syncThreshold: SMALLEST_STREAMED_BYTES,
     zlibOptions: { level: 3 },
     globalDecompression: false,
   });
   await fastify.register(multipart, { limits: { fileSize: LIMITS.photoBytes, files: 1, fields: 10 } });
   acceptJson(fastify);
   if (settings.webDirectory) await serveWebBuild(fastify, settings.webDirectory);
+  fastify.addHook('onRequest', (_, reply, next) => {
+    reply.raw.setHeaders(DATA_HEADERS);
+    next();
+  });
   return adapter;
 }
 

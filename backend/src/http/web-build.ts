@@ -1,9 +1,20 @@
+import helmet from '@fastify/helmet';
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 
-// The health check, and anything with a file name: /openapi.json, /favicon.ico.
-const NEVER_A_SCREEN = /^\/health$|\.\w+$/;
+// The health check, and any other file: /openapi.json, /favicon.ico.
+const NEVER_A_SCREEN = /^\/health$|\.(?!html$)\w+$/;
 const HASHED_FILE_NAME = /[0-9a-f]{32}[^/\\]*$/;
+
+const CONTENT_POLICY = {
+  'img-src': ["'self'", 'blob:', 'data:'],
+  'connect-src': ["'self'", 'blob:', 'data:', 'https://*.sentry.io'],
+  'frame-src': ["'self'", 'blob:'],
+  'font-src': ["'self'", 'data:'],
+  'style-src': ["'self'", "'unsafe-inline'"],
+  // TLS ends at the operator's proxy, and a first try on localhost has none.
+  'upgrade-insecure-requests': null,
+};
 
 /** Screens and the API share paths such as `/posts/:id`, so a browser's navigation is told by what it accepts. */
 function opensScreen({ method, headers, url }: FastifyRequest): boolean {
@@ -13,6 +24,7 @@ function opensScreen({ method, headers, url }: FastifyRequest): boolean {
 }
 
 export async function serveWebBuild(fastify: FastifyInstance, directory: string): Promise<void> {
+  await fastify.register(helmet, { global: false, contentSecurityPolicy: { directives: CONTENT_POLICY } });
   await fastify.register(fastifyStatic, {
     root: directory,
     wildcard: false,
@@ -27,7 +39,9 @@ export async function serveWebBuild(fastify: FastifyInstance, directory: string)
   });
   fastify.addHook('onRequest', (request, reply, next) => {
     reply.header('Vary', 'Accept, Origin');
-    if (opensScreen(request)) void reply.sendFile('index.html');
-    else next();
+    if (opensScreen(request)) {
+      reply.helmet();
+      void reply.sendFile('index.html');
+    } else next();
   });
 }
