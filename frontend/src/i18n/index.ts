@@ -1,3 +1,5 @@
+// Hermes has no Intl.PluralRules, without which i18next looks for a Korean singular.
+import 'intl-pluralrules';
 import type { Locale } from '@chageun/domain/contracts/common';
 import { createInstance } from 'i18next';
 import { initReactI18next, useTranslation } from 'react-i18next';

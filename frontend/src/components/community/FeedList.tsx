@@ -1,11 +1,10 @@
 import type { Page } from '@chageun/domain/contracts/common';
 import type { Post } from '@chageun/domain/contracts/community';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import { type ReactElement, useState } from 'react';
-import { FlatList, type ListRenderItem, RefreshControl, StyleSheet, View } from 'react-native';
+import { type ReactElement } from 'react';
+import { FlatList, type ListRenderItem, StyleSheet, View } from 'react-native';
 import { FLOATING_BUTTON_CLEARANCE, SCREEN_GUTTER } from '../../theme/sizes';
-import { usePalette } from '../../theme/usePalette';
-import { Loaded, Skeleton, StaleNotice } from '../kit';
+import { Loaded, Skeleton, StaleNotice, usePullToRefresh } from '../kit';
 import { PostCard } from './PostCard';
 
 const renderPost: ListRenderItem<Post> = ({ item }) => <PostCard post={item} />;
@@ -17,19 +16,17 @@ export function FeedList({
   posts: UseInfiniteQueryResult<Page<Post>>;
   empty: ReactElement;
 }): ReactElement {
-  const palette = usePalette();
-  const [isPulled, setPulled] = useState(false);
-  const refresh = (): void => {
-    setPulled(true);
-    void posts.refetch().finally(() => setPulled(false));
-  };
+  const refreshControl = usePullToRefresh(posts.refetch);
   const loadMore = (): void => void posts.fetchNextPage({ cancelRefetch: false });
   return (
     <Loaded inset query={posts} skeleton={[150, 120, 150]}>
       {({ items }) => (
         <>
           <View className="px-3">
-            <StaleNotice failed={posts.isError} onRetry={posts.isFetchNextPageError ? loadMore : refresh} />
+            <StaleNotice
+              failed={posts.isError}
+              onRetry={posts.isFetchNextPageError ? loadMore : () => void posts.refetch()}
+            />
           </View>
           <FlatList
             data={items}
@@ -40,15 +37,7 @@ export function FeedList({
             onEndReached={posts.hasNextPage && !posts.isError ? loadMore : undefined}
             ListEmptyComponent={empty}
             ListFooterComponent={posts.isFetching && posts.hasNextPage ? <Skeleton heights={[120]} /> : null}
-            refreshControl={
-              <RefreshControl
-                refreshing={isPulled && !posts.isPaused}
-                onRefresh={refresh}
-                tintColor={palette.primary}
-                colors={[palette.primary]}
-                progressBackgroundColor={palette.card}
-              />
-            }
+            refreshControl={refreshControl}
           />
         </>
       )}

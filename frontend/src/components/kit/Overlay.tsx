@@ -4,7 +4,7 @@ import { Keyboard, StyleSheet } from 'react-native';
 import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
 import { Modal, Portal } from 'react-native-paper';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 export interface OverlayProps {
   label: string;
@@ -17,7 +17,9 @@ export interface OverlayProps {
 // the share sheet while a native modal is still closing.
 export function Overlay({ onClose, place, children }: OverlayProps): ReactElement {
   const { t } = useTranslation();
-  const { bottom } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
+  // On iOS, Paper wraps the content in a view that does not shrink.
+  const maxHeight = useSafeAreaFrame().height - top;
   const { height: keyboardShift } = useReanimatedKeyboardAnimation();
   // KeyboardAvoidingView works from its own frame, which here would move with every step of its padding.
   const aboveKeyboard = useAnimatedStyle(() => ({
@@ -33,7 +35,7 @@ export function Overlay({ onClose, place, children }: OverlayProps): ReactElemen
         style={[styles.modal, { justifyContent: place }]}
         contentContainerStyle={styles.content}
       >
-        <Animated.View style={[styles.avoider, aboveKeyboard]}>{children}</Animated.View>
+        <Animated.View style={[styles.avoider, { maxHeight }, aboveKeyboard]}>{children}</Animated.View>
       </Modal>
     </Portal>
   );

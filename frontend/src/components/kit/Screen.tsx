@@ -1,5 +1,5 @@
-import { createContext, useContext, useState, type ReactElement, type ReactNode } from 'react';
-import { RefreshControl, StyleSheet, View } from 'react-native';
+import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
@@ -9,6 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PHONE_COLUMN, SCREEN_GUTTER } from '../../theme/sizes';
 import { usePalette } from '../../theme/usePalette';
 import { Header, type HeaderProps } from './Header';
+import { usePullToRefresh } from './usePullToRefresh';
 
 /** True inside the tabs, where there is no Back and the tab bar already clears the home bar. */
 export const InTabsContext = createContext(false);
@@ -33,11 +34,7 @@ export function ScrollBody({
 }): ReactElement {
   const palette = usePalette();
   const { bottom } = useSafeAreaInsets();
-  const [refreshing, setRefreshing] = useState(false);
-  const refresh = (): void => {
-    setRefreshing(true);
-    void onRefresh?.().finally(() => setRefreshing(false));
-  };
+  const refreshControl = usePullToRefresh(onRefresh);
   return (
     <>
       <KeyboardAwareScrollView
@@ -46,17 +43,7 @@ export function ScrollBody({
         tabIndex={0}
         style={styles.fill}
         contentContainerStyle={styles.content}
-        refreshControl={
-          onRefresh && (
-            <RefreshControl
-              refreshing={refreshing}
-              onRefresh={refresh}
-              tintColor={palette.primary}
-              colors={[palette.primary]}
-              progressBackgroundColor={palette.card}
-            />
-          )
-        }
+        refreshControl={refreshControl}
       >
         {children}
       </KeyboardAwareScrollView>

@@ -39,9 +39,9 @@ function NoteSheet() {
   );
 }
 
-test('typing in a sheet is never overwritten by the text before it, and a suggestion still is shown', () => {
+test('typing in a sheet is never overwritten by the text before it, and a suggestion still is shown', async () => {
   render(<NoteSheet />, { wrapper: Portal.Host });
-  fireEvent.changeText(screen.getByDisplayValue('ㅊ'), '차');
+  fireEvent.changeText(await screen.findByDisplayValue('ㅊ'), '차');
   expect(screen.getByDisplayValue('차')).toBeTruthy();
   expect(mockPutBack).not.toHaveBeenCalled();
 

@@ -27,3 +27,4 @@ export { Text } from './Text';
 export { BareInput, TextField } from './TextField';
 export { TileGrid, type Tile } from './TileGrid';
 export { Touchable } from './Touchable';
+export { usePullToRefresh } from './usePullToRefresh';

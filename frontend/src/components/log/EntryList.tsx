@@ -1,13 +1,12 @@
 import type { LogEntry } from '@chageun/domain/contracts/log';
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
-import { useCallback, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, RefreshControl, View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { useLogStatus } from '../../hooks/log/useLogStatus';
 import { FLOATING_BUTTON_CLEARANCE } from '../../theme/sizes';
-import { usePalette } from '../../theme/usePalette';
 import { openEntry, type LogRow } from '../../utils/logRows';
-import { SectionTitle, Text } from '../kit';
+import { SectionTitle, Text, usePullToRefresh } from '../kit';
 import { PinnedDayBand, SpendingDayBand, type PinBand } from './DayBands';
 import { EntryRow } from './EntryRow';
 import { SyncNotices } from './SyncNotices';
@@ -40,9 +39,8 @@ export function EntryList({
   footer,
 }: EntryListProps): ReactElement {
   const { t } = useTranslation();
-  const palette = usePalette();
   const { unsent, refresh } = useLogStatus();
-  const [refreshing, setRefreshing] = useState(false);
+  const refreshControl = usePullToRefresh(refresh);
   const list = useRef<FlashListRef<LogRow>>(null);
   const pinBand = useRef<PinBand>(null);
   const scrolled = useRef(false);
@@ -80,11 +78,6 @@ export function EntryList({
     pinBand.current?.(pastCards ? (list.current?.getFirstVisibleIndex() ?? -1) : -1);
   };
 
-  const pull = (): void => {
-    setRefreshing(true);
-    void refresh().then(() => setRefreshing(false));
-  };
-
   return (
     <View className="flex-1">
       <FlashList
@@ -99,15 +92,7 @@ export function EntryList({
         maintainVisibleContentPosition={FREE_POSITION}
         keyboardShouldPersistTaps="handled"
         onScrollBeginDrag={() => Keyboard.dismiss()}
-        refreshControl={
-          <RefreshControl
-            refreshing={refreshing}
-            onRefresh={pull}
-            tintColor={palette.primary}
-            colors={[palette.primary]}
-            progressBackgroundColor={palette.card}
-          />
-        }
+        refreshControl={refreshControl}
         ListHeaderComponent={
           <View className="gap-3 p-3">
             <SyncNotices />
