@@ -225,11 +225,12 @@ describe('privacy', () => {
     });
   });
 
-  test.each(['question', 'car'])(
+  test.each(['question', 'car', 'account'])(
     'deleting the %s removes the thread, its photos and its notifications',
     async (what) => {
       const { owner, car, photos, question } = await threadWithPhotos();
-      if (what === 'car') await owner.call(vehicleRoutes.remove, { params: car });
+      if (what === 'account') await server.app.get(UsersService).remove(owner.id, { erasePosts: false });
+      else if (what === 'car') await owner.call(vehicleRoutes.remove, { params: car });
       else await owner.call(routes.remove, { params: question });
       await server.runQueued();
 

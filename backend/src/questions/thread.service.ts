@@ -38,9 +38,10 @@ export class ThreadService {
     private readonly serviceItems: ServiceItemsService,
     users: UsersService,
   ) {
-    // An engineer's words outlive their account, but their photos go with it.
+    // An engineer's words outlive their account, but their photos go with it. The author is cleared here:
+    // left to the foreign key, PostgreSQL would recheck these rows after an owner's questions have gone.
     users.beforeRemoval((manager, authorId) =>
-      manager.update(QuestionMessageEntity, { authorId }, { images: [] }),
+      manager.update(QuestionMessageEntity, { authorId }, { authorId: null, images: [] }),
     );
   }
 

@@ -7,7 +7,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import type { AnswerComposer } from '../../hooks/console/useEngineerThread';
 import { usePalette } from '../../theme/usePalette';
 import { dotted } from '../../utils/format';
-import { Button, Card, Chip, ChipRow, FieldNote, IconButton, Sheet, TextField } from '../kit';
+import { Button, Card, Chip, ChipRow, FieldNote, IconButton, Sheet, SheetTextField, TextField } from '../kit';
 import { PhotoTray } from '../photos/PhotoTray';
 import { URGENCY_LOOK } from '../questions/looks';
 import { Composer } from '../thread/Composer';
@@ -117,7 +117,7 @@ function FindingFields({ composer: { draft, edit, send } }: { composer: AnswerCo
           />
         ))}
       </View>
-      <TextField
+      <SheetTextField
         label={t('questions.thread.cause')}
         maxLength={QUESTION_LIMITS.causeLength}
         value={draft.cause}

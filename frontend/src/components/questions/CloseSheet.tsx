@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useUser } from '../../hooks/common/useUser';
 import type { Closing } from '../../hooks/questions/useClosing';
 import { useLocale } from '../../i18n';
-import { Button, Chip, ChipRow, Sheet, TextField } from '../kit';
+import { Button, Chip, ChipRow, Sheet, SheetTextField } from '../kit';
 
 export function CloseSheet({ question, closing }: { question: Question; closing: Closing }): ReactElement {
   const { t } = useTranslation();
@@ -41,7 +41,7 @@ export function CloseSheet({ question, closing }: { question: Question; closing:
           ))}
         </ChipRow>
       )}
-      <TextField
+      <SheetTextField
         multiline
         label={t(forOwner ? 'questions.thread.resolution' : 'questions.answer.closingNote')}
         hint={forOwner ? t('questions.thread.resolutionHint') : undefined}
