@@ -29,10 +29,10 @@ function lastShared() {
 }
 
 test('a file keeps its byte order mark, gets a safe name, and replaces an earlier export', async () => {
-  const file = { name: '../K5 1/2.csv', mimeType: 'text/csv' };
+  const file = { name: '../K5 [1/2]^.csv', mimeType: 'text/csv' };
   await sharing.shareFile({ ...file, text: 'earlier' });
   await sharing.shareFile({ ...file, text: '\uFEFF날짜' });
-  expect(lastShared()).toEqual(['file:///cache/..-K5 1-2.csv', 'text/csv', '\uFEFF날짜']);
+  expect(lastShared()).toEqual(['file:///cache/..-K5 -1-2--.csv', 'text/csv', '\uFEFF날짜']);
 });
 
 test('a picture and an A4 PDF are shared under their own names', async () => {

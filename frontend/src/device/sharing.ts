@@ -8,7 +8,8 @@ import type { ShareOutcome, Sharing } from './sharing.types';
 const A4_POINTS = { width: 595, height: 842 };
 // iOS takes its margins from here, and Android from the page's own CSS.
 const MARGIN_POINTS = { top: 40, right: 40, bottom: 40, left: 40 };
-const UNSAFE_IN_FILE_NAME = /[\\/:*?"<>|#%]/g;
+// Android also refuses an address that holds a square bracket or a caret.
+const UNSAFE_IN_FILE_NAME = /[\\/:*?"<>|#%[\]^]/g;
 
 /** The receiver sees the file's name, so it is written under that name first. */
 async function offer(
