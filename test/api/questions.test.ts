@@ -236,7 +236,9 @@ describe('privacy', () => {
 
       await expect(threadOf(engineer, question)).rejects.toMatchObject({ status: 404 });
       for (const url of photos) expect(await hasPhotoFiles(server, url)).toBe(false);
-      expect(await notificationsOf(owner)).toEqual([]);
+      expect(await server.database.query('SELECT FROM notifications WHERE user_id = $1', [owner.id])).toEqual(
+        [],
+      );
     },
   );
 });
