@@ -5,7 +5,7 @@ import {
   type NotificationKind,
   notificationRoutes,
 } from '@chageun/domain/contracts/notifications';
-import { queueRoutes, savedReplyRoutes } from '@chageun/domain/contracts/question-queue';
+import { queueRoutes, type SavedReply, savedReplyRoutes } from '@chageun/domain/contracts/question-queue';
 import { type CarContext, type Question, questionRoutes } from '@chageun/domain/contracts/questions';
 import type { Vehicle } from '@chageun/domain/contracts/vehicles';
 import { dangerSignsIn } from '@chageun/domain/rules/safety';
@@ -84,6 +84,19 @@ function serveQuestions(api: MemoryApi): void {
     });
     return question;
   });
+  api.on(questionRoutes.markHelpful, ({ params, body }) => {
+    const question = find(params);
+    Object.assign(question.messages.find(({ id }) => id === params.messageId) ?? refuse('not_found'), body);
+    return question;
+  });
+  api.on(questionRoutes.close, ({ params, body }, { role }) =>
+    Object.assign(find(params), {
+      status: 'closed' as const,
+      closedBy: role,
+      resolution: body.resolution || null,
+    }),
+  );
+  api.on(questionRoutes.remove, ({ params }) => void questions.delete(params.id));
 
   api.on(queueRoutes.list, ({ query }) => ({
     items: where(({ status }) => (status === 'open') !== (query.view === 'done')),
@@ -96,7 +109,19 @@ function serveQuestions(api: MemoryApi): void {
       claim: { engineerId: id, engineerName: displayName, until: new Date().toISOString() },
     }),
   );
-  api.on(savedReplyRoutes.list, () => ({ items: [] }));
+  api.on(queueRoutes.release, ({ params }) => Object.assign(find(params), { claim: null }));
+}
+
+function serveSavedReplies(api: MemoryApi): void {
+  const replies = api.table<SavedReply>('saved-replies');
+
+  api.on(savedReplyRoutes.list, () => ({ items: [...replies.values()] }));
+  api.on(savedReplyRoutes.save, ({ body }) => {
+    const reply = { id: randomUUID(), ...body };
+    replies.set(reply.id, reply);
+    return reply;
+  });
+  api.on(savedReplyRoutes.remove, ({ params }) => void replies.delete(params.id));
 }
 
 function serveNotifications(api: MemoryApi): void {
@@ -121,5 +146,6 @@ function serveNotifications(api: MemoryApi): void {
 
 export function serve(api: MemoryApi): void {
   serveQuestions(api);
+  serveSavedReplies(api);
   serveNotifications(api);
 }

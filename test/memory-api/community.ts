@@ -55,6 +55,11 @@ export function serve(api: MemoryApi): void {
   const blocked = api.table<BlockedUser>('blocked');
   const accepted = api.table<true>('rulesAccepted');
   const post = (id: string): Post => posts.get(id) ?? refuse('not_found');
+  const comment = (id: string): Comment => comments.get(id) ?? refuse('not_found');
+  const flag = (flagged: Omit<ModerationCase, 'flaggedAt' | 'reasons'>, reason = 'other'): void => {
+    const reasons = [...(cases.get(flagged.id)?.reasons ?? []), reason];
+    cases.set(flagged.id, { ...flagged, reasons, flaggedAt: new Date().toISOString() });
+  };
 
   api.on(postRoutes.list, ({ query }) => {
     const terms = searchTerms(query.search ?? '');
@@ -74,15 +79,38 @@ export function serve(api: MemoryApi): void {
     nextCursor: null,
   }));
   api.on(commentRoutes.create, ({ params, body }, caller) => {
-    const comment = { ...writingBy(caller, body.body, body.id), postId: params.id, isSolution: false };
+    const added = { ...writingBy(caller, body.body, body.id), postId: params.id, isSolution: false };
     post(params.id).commentCount += 1;
-    comments.set(comment.id, comment);
-    return comment;
+    comments.set(added.id, added);
+    return added;
+  });
+  api.on(commentRoutes.update, ({ params, body }) =>
+    Object.assign(comment(params.id), body, { edited: true }),
+  );
+  api.on(commentRoutes.remove, ({ params }) => {
+    post(comment(params.id).postId).commentCount -= 1;
+    comments.delete(params.id);
+  });
+  api.on(commentRoutes.markSolution, ({ params, body }) => {
+    post(params.id).solved = body.commentId !== null;
+    for (const each of comments.values())
+      if (each.postId === params.id) each.isSolution = each.id === body.commentId;
   });
   api.on(memberRoutes.rules, (_, caller) => ({ accepted: accepted.has(caller.id) }));
   api.on(memberRoutes.acceptRules, (_, caller) => void accepted.set(caller.id, true));
   api.on(memberRoutes.blocked, () => ({ items: [...blocked.values()] }));
+  api.on(
+    memberRoutes.block,
+    ({ params: { id } }) => void blocked.set(id, api.table<User>('users').get(id) ?? refuse('not_found')),
+  );
   api.on(memberRoutes.unblock, ({ params }) => void blocked.delete(params.id));
+  api.on(moderationRoutes.flagPost, ({ params, body }) =>
+    flag({ ...post(params.id), kind: 'post' }, body.reason),
+  );
+  api.on(moderationRoutes.flagComment, ({ params, body }) => {
+    const flagged = comment(params.id);
+    flag({ ...flagged, kind: 'comment', title: post(flagged.postId).title, images: [] }, body.reason);
+  });
   api.on(moderationRoutes.queue, () => ({
     items: [...cases.values()],
     nextCursor: null,

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { ServiceItem } from '@chageun/domain/contracts/maintenance';
+import { photoUrlOf } from '@chageun/domain/contracts/photos';
 import { type Quote, quoteRoutes } from '@chageun/domain/contracts/quotes';
 import type { Vehicle } from '@chageun/domain/contracts/vehicles';
 import { heldAgainst, serviceItemFor } from '@chageun/domain/rules/quote-flag';
@@ -31,6 +32,13 @@ export function serve(api: MemoryApi): void {
   const withStatus = (status?: string): Quote[] =>
     [...quotes.values()].filter((quote) => !status || quote.status === status);
 
+  api.on(quoteRoutes.readPhoto, () => ({
+    outcome: 'read' as const,
+    merchant: null,
+    lines: [{ item: '엔진오일 교환', priceKrw: 120_000, quantity: 1, confidence: 0.9 }],
+    vatIncluded: true,
+    imageUrl: photoUrlOf(randomUUID()),
+  }));
   api.on(quoteRoutes.create, ({ body }) => {
     const car = api.table<Vehicle>('vehicles').get(body.vehicleId) ?? refuse('not_found');
     const items = [...api.table<ServiceItem>('service-items').values()];
@@ -45,6 +53,7 @@ export function serve(api: MemoryApi): void {
     pendingCount: withStatus('pending').length,
   }));
   api.on(quoteRoutes.get, ({ params }) => quotes.get(params.id) ?? refuse('not_found'));
+  api.on(quoteRoutes.remove, ({ params }) => void quotes.delete(params.id));
   api.on(quoteRoutes.review, ({ params, body }, caller) => {
     const quote = quotes.get(params.id) ?? refuse('not_found');
     const lines = quote.lines.map((line, index) => ({ ...line, ...body.lines[index] }));
