@@ -25,7 +25,7 @@ export const log = {
   savedOffline: "Saved on this device. It will sync when you're back online.",
   deleted: 'Entry deleted.',
   restored: 'Entry restored.',
-  pending: 'Waiting to sync',
+  pending: 'Pending sync',
   refused: 'Needs attention',
   hasReceipt: 'Has a receipt',
   search: {
