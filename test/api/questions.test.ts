@@ -242,3 +242,20 @@ describe('privacy', () => {
     },
   );
 });
+
+test("a deleted question leaves no notification behind, the engineer's included", async () => {
+  const answerer = await server.signIn('engineer');
+  const { owner, ask } = await askingOwner(server);
+  const question = await ask();
+  await reply(answerer, question);
+  await reply(owner, question);
+  const counts = () =>
+    Promise.all(
+      [owner, answerer].map(
+        async (person) => (await person.call(notificationRoutes.list, { query: {} })).items.length,
+      ),
+    );
+  expect(await counts()).toEqual([1, 1]);
+  await owner.call(questionRoutes.remove, { params: { id: question.id } });
+  expect(await counts()).toEqual([0, 0]);
+});

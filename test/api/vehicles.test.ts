@@ -122,6 +122,19 @@ describe('one active plate per owner', () => {
   });
 });
 
+test("a looked-up car takes the details that were not sent from its plate's record", async () => {
+  expect(await addCar(owner, { specSource: 'lookup', seats: 4 })).toMatchObject({
+    displacementCc: 1598,
+    seats: 4,
+  });
+  const anotherModel = await addCar(await server.signIn(), {
+    specSource: 'lookup',
+    maker: '기아',
+    model: '레이',
+  });
+  expect(anotherModel.displacementCc).toBeNull();
+});
+
 test('an edit changes only what it names, and another model is no longer the looked-up one', async () => {
   const car = await addCar(owner, { specSource: 'lookup', trim: 'Modern' });
   expect((await change(car, { startOdometerKm: 4_200, trim: '' })).body).toEqual({

@@ -13,7 +13,7 @@ import {
   type ModerationCase,
   moderationRoutes,
 } from '@chageun/domain/contracts/moderation';
-import { searchable, searchTerms } from '@chageun/domain/rules/post-search';
+import { searchable, searchTerms } from '@chageun/domain/rules/word-search';
 import { type MemoryApi, refuse } from './api.ts';
 
 export function writingBy(

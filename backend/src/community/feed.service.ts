@@ -1,6 +1,6 @@
 import type { Page } from '@chageun/domain/contracts/common';
 import type { FeedFilter, Post } from '@chageun/domain/contracts/community';
-import { searchGrams, searchTerms } from '@chageun/domain/rules/post-search';
+import { searchGrams, searchTerms } from '@chageun/domain/rules/word-search';
 import { Injectable } from '@nestjs/common';
 import { DataSource } from 'typeorm';
 import { CatalogueService } from '../catalogue/catalogue.service.ts';

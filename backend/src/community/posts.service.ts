@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Post, PostDraft } from '@chageun/domain/contracts/community';
-import { searchable, searchGrams } from '@chageun/domain/rules/post-search';
+import { searchable, searchGrams } from '@chageun/domain/rules/word-search';
 import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager, IsNull, Not } from 'typeorm';
 import { UsersService } from '../auth/users.service.ts';

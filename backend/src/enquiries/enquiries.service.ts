@@ -156,12 +156,15 @@ export class EnquiriesService {
       PHOTO_HOLDER,
       messages.map(({ id }) => id),
     );
-    for (const { userId } of await this.shops.staff(
+    const staff = await this.shops.staff(
       manager,
       enquiries.map(({ shopId }) => shopId),
-    )) {
-      await this.notifications.withdraw(manager, userId, ids.map(linkTo));
-    }
+    );
+    await this.notifications.withdraw(
+      manager,
+      staff.map(({ userId }) => userId),
+      ids.map(linkTo),
+    );
   }
 }
 

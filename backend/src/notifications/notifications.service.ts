@@ -60,8 +60,8 @@ export class NotificationsService {
   }
 
   /** Drops a person's notifications about subjects that are being deleted. */
-  async withdraw(manager: EntityManager, userId: string, links: string[]): Promise<void> {
-    await manager.delete(NotificationEntity, { userId, link: In(links) });
+  async withdraw(manager: EntityManager, from: string | string[], links: string[]): Promise<void> {
+    await manager.delete(NotificationEntity, { userId: In([from].flat()), link: In(links) });
   }
 
   async list({ id: userId, locale }: Account, cursor?: string): Promise<Page<Notification>> {

@@ -1,6 +1,6 @@
 import { CLAIM_MINUTES } from '@chageun/domain/contracts/question-queue';
 import type { DangerSign } from '@chageun/domain/contracts/symptoms';
-import { searchable, searchGrams } from '@chageun/domain/rules/post-search';
+import { searchable, searchGrams } from '@chageun/domain/rules/word-search';
 import dayjs from 'dayjs';
 import { ApiError } from '../common/api-error.ts';
 import type { QuestionEntity } from './question.entity.ts';

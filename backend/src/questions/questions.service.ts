@@ -12,7 +12,7 @@ import { NotificationsService } from '../notifications/notifications.service.ts'
 import { PhotosService } from '../photos/photos.service.ts';
 import { VehiclesService } from '../vehicles/vehicles.service.ts';
 import { CarContextService } from './car-context.service.ts';
-import { threadLink } from './notices.ts';
+import { consoleLink, threadLink } from './notices.ts';
 import { QuestionMessageEntity } from './question-message.entity.ts';
 import { lockQuestion, selectThread, SUMMARY_COLUMNS, visibleTo } from './question-queries.ts';
 import { foundBy, type QuestionChanges, queued } from './question-state.ts';
@@ -46,13 +46,12 @@ export class QuestionsService {
       const message = await database.manager.findOneBy(QuestionMessageEntity, { id });
       return message !== null && maySee(viewer, message.questionId);
     });
-    vehicles.beforeRemoval(async (manager, { id: vehicleId, ownerId }) => {
-      const questions = await manager.find(QuestionEntity, { select: { id: true }, where: { vehicleId } });
-      await notifications.withdraw(
-        manager,
-        ownerId,
-        questions.map(({ id }) => threadLink(id)),
-      );
+    vehicles.beforeRemoval(async (manager, { id: vehicleId }) => {
+      const questions = await manager.find(QuestionEntity, {
+        select: { id: true, ownerId: true, answeredBy: true },
+        where: { vehicleId },
+      });
+      await this.withdrawNotices(manager, questions);
     });
   }
 
@@ -123,10 +122,17 @@ export class QuestionsService {
     });
   }
 
+  private withdrawNotices(manager: EntityManager, questions: QuestionEntity[]): Promise<void> {
+    return this.notifications.withdraw(
+      manager,
+      questions.flatMap(({ ownerId, answeredBy }) => [ownerId, answeredBy ?? ownerId]),
+      questions.flatMap(({ id }) => [threadLink(id), consoleLink(id)]),
+    );
+  }
+
   remove(owner: Account, id: string): Promise<void> {
     return this.database.transaction(async (manager) => {
-      await lockQuestion(manager, owner, id);
-      await this.notifications.withdraw(manager, owner.id, [threadLink(id)]);
+      await this.withdrawNotices(manager, [await lockQuestion(manager, owner, id)]);
       const messages = await manager.find(QuestionMessageEntity, {
         select: { id: true },
         where: { questionId: id },

@@ -6,7 +6,7 @@ import {
   type QueueView,
 } from '@chageun/domain/contracts/question-queue';
 import type { Question, QuestionSummary } from '@chageun/domain/contracts/questions';
-import { searchGrams, searchTerms } from '@chageun/domain/rules/post-search';
+import { searchGrams, searchTerms } from '@chageun/domain/rules/word-search';
 import { Injectable } from '@nestjs/common';
 import { DataSource } from 'typeorm';
 import type { Account } from '../common/account.ts';

@@ -56,6 +56,7 @@ export class VehiclesService {
   async create(ownerId: string, draft: VehicleDraft): Promise<Vehicle> {
     this.refuseFuture(draft);
     const names = await this.catalogue.link(draft);
+    const lookedUp = draft.specSource === 'lookup' && (await this.recordedDetails(draft, names.modelKey));
     const now = this.clock.now();
     return this.keepingPlatesUnique(async (manager) => {
       // Cars added at the same moment are counted one after another.
@@ -64,6 +65,7 @@ export class VehiclesService {
         throw new ApiError('too_many_cars', `A garage holds at most ${LIMITS.carsPerOwner} cars`);
       }
       const { id } = await manager.save(VehicleEntity, {
+        ...lookedUp,
         ...withoutBlanks(draft),
         ...names,
         ownerId,
@@ -128,6 +130,17 @@ export class VehiclesService {
       if (!isUniqueViolation(error, 'vehicles_one_active_plate')) throw error;
       throw new ApiError('duplicate_plate', 'An active car in this garage already has the plate');
     }
+  }
+
+  /** What the plate's record adds to a draft of the same model and year. */
+  private async recordedDetails(
+    { plate, year }: VehicleDraft,
+    modelKey: string | null,
+  ): Promise<VehicleChanges> {
+    const record = await this.catalogue.findSpec(plate);
+    if (record?.modelKey !== modelKey || record.year !== year) return {};
+    const { trim, displacementCc, batteryKwh, transmission, seats } = record;
+    return { trim, displacementCc, batteryKwh, transmission, seats };
   }
 
   private refuseFuture({ year, startOdometerDate }: VehicleChanges): void {

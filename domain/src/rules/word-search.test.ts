@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { searchable, searchGrams, searchTerms } from './post-search.ts';
+import { searchable, searchGrams, searchTerms } from './word-search.ts';
 
 test.each([
   ['타이어를 교체', ['타이어', '교체']],
