@@ -54,17 +54,15 @@ test('a notification opens its thread, and a follow-up that fails is kept', asyn
   const { api } = await renderApp('/advice', {
     arrange(api, user) {
       const { createdAt } = withQuestion(api, user);
-      api
-        .table('notifications')
-        .set(id, {
-          id,
-          kind: 'answers',
-          title: 'Advice',
-          body: 'An answer',
-          link: `/questions/${id}`,
-          read: false,
-          createdAt,
-        });
+      api.table('notifications').set(id, {
+        id,
+        kind: 'answers',
+        title: 'Advice',
+        body: 'An answer',
+        link: `/questions/${id}`,
+        read: false,
+        createdAt,
+      });
       api.on(questionRoutes.reply, () => refuse('unavailable'));
     },
   });

@@ -1,22 +1,23 @@
 import { roundPosition } from '@chageun/domain/rules/geography';
 import { Accuracy, getCurrentPositionAsync, requestForegroundPermissionsAsync } from 'expo-location';
+import { Platform } from 'react-native';
 import type { Location, Whereabouts } from './location.types';
 
-// A browser's permission prompt can stay unanswered for ever, so the limit covers it too.
 const PATIENCE_MS = 15_000;
 
+function withinPatience<Answer>(asking: Promise<Answer>): Promise<Answer> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(() => reject(new Error('No answer in time')), PATIENCE_MS);
+    void asking.then(resolve, reject).finally(() => clearTimeout(timer));
+  });
+}
+
 async function askDevice(): Promise<Whereabouts> {
-  if (!(await requestForegroundPermissionsAsync()).granted) return 'refused';
-  const { coords } = await getCurrentPositionAsync({ accuracy: Accuracy.Balanced });
+  const prompt = requestForegroundPermissionsAsync();
+  // A browser's prompt can be ignored for ever. A phone's must be answered, however long that takes.
+  if (!(await (Platform.OS === 'web' ? withinPatience(prompt) : prompt)).granted) return 'refused';
+  const { coords } = await withinPatience(getCurrentPositionAsync({ accuracy: Accuracy.Balanced }));
   return roundPosition({ lat: coords.latitude, lng: coords.longitude });
 }
 
-export const location: Location = {
-  find: () =>
-    new Promise((resolve) => {
-      const timer = setTimeout(() => resolve('lost'), PATIENCE_MS);
-      void askDevice()
-        .then(resolve, () => resolve('lost'))
-        .finally(() => clearTimeout(timer));
-    }),
-};
+export const location: Location = { find: () => askDevice().catch(() => 'lost') };

@@ -5,3 +5,8 @@ export function goBack(fallback: Href = '/'): void {
   if (router.canGoBack()) router.back();
   else router.replace(fallback);
 }
+
+/** Opens the Shops tab with a car and service item keys filled in. `navigate` would stack a second set of tabs. */
+export function findShops(vehicleId: string, serviceKeys: Iterable<string>): void {
+  router.dismissTo({ pathname: '/shops', params: { vehicleId, services: [...serviceKeys].join(',') } });
+}

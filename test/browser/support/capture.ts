@@ -3,6 +3,8 @@ import { expect, type Page } from '@playwright/test';
 import { sheet } from './sheet.ts';
 
 const FOLDER = '.cache/screens';
+// A browser has no text size setting like a phone's, so every text but the icons is enlarged.
+const LARGE_TEXT = '[dir=auto]:not([aria-hidden]) { zoom: 1.3 }';
 const UNFINISHED_TEXT = /\{\{|\bundefined\b|\bNaN\b|Invalid Date|\[object |^[a-z]+(\.[a-zA-Z_-]+)+$/m;
 
 async function expectAccessible(page: Page, where: string) {
@@ -31,4 +33,8 @@ export async function capture(page: Page, name: string) {
     });
   }
   await page.setViewportSize(original);
+  if (sizes.length === 1) return;
+  const largeText = await page.addStyleTag({ content: LARGE_TEXT });
+  await sheet(page, `${FOLDER}/${name}-large-text-${original.width}.png`);
+  await largeText.evaluate((style) => style.remove());
 }

@@ -15,7 +15,6 @@ export default function ShopEnquiriesScreen(): ReactElement {
   const close = (): void => choose(undefined);
   return (
     <SplitView
-      onClose={close}
       list={
         <Screen title={t('enquiries.title')} actions={<NotificationBell />} onRefresh={query.refetch}>
           <PagedRows

@@ -15,7 +15,6 @@ export default function StaffQuestionsScreen(): ReactElement {
       detail={
         chosenId ? <QuestionPane key={chosenId} id={chosenId} nextId={nextId} onChoose={choose} /> : null
       }
-      onClose={() => choose(undefined)}
       placeholder={<EmptyState icon="account-wrench-outline" message={t('questions.queue.choose')} />}
     />
   );

@@ -37,7 +37,6 @@ export default function StaffQuotesScreen(): ReactElement {
           <QuoteReviewPane key={chosenId} id={chosenId} onBack={() => choose(undefined)} onSent={moveOn} />
         ) : null
       }
-      onClose={() => choose(undefined)}
       placeholder={<EmptyState icon="file-document-check-outline" message={t('quotes.staff.choose')} />}
     />
   );

@@ -38,7 +38,6 @@ export default function StaffReportsScreen(): ReactElement {
           <ReportPane key={chosenId} id={chosenId} onBack={() => choose(undefined)} onDecided={moveOn} />
         ) : null
       }
-      onClose={() => choose(undefined)}
       placeholder={<EmptyState icon="car-search-outline" message={t('reports.staff.choose')} />}
     />
   );

@@ -7,7 +7,7 @@ import { type OdometerFormOptions, useOdometerForm } from '../../hooks/expense/u
 import { useLocale } from '../../i18n';
 import { formatDate, today } from '../../utils/dates';
 import { formatKm } from '../../utils/format';
-import { Button, Card, CarDrawing, DateField, FormField, IconButton, Notice, Screen, Text } from '../kit';
+import { Button, Card, CarDrawing, DateField, IconButton, Notice, Screen, Text } from '../kit';
 import { WholeNumberField } from './WholeNumberField';
 
 export function OdometerForm({ title, ...options }: OdometerFormOptions & { title: string }): ReactElement {

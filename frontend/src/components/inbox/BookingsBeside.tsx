@@ -21,7 +21,6 @@ export function BookingsBeside({
   const close = (): void => choose(undefined);
   return (
     <SplitView
-      onClose={close}
       list={children({ chosenId, choose })}
       detail={chosenId ? <BookingPane key={chosenId} id={chosenId} back={!wide && close} /> : null}
       placeholder={<EmptyState icon="calendar-check-outline" message={t('inbox.choose')} />}

@@ -1,7 +1,7 @@
-import type { Href } from 'expo-router';
-import type { ReactElement, ReactNode } from 'react';
+import { useIsFocused, type Href } from 'expo-router';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { BackHandler, Platform, View } from 'react-native';
 import { goBack } from '../../utils/navigation';
 import { IconButton } from './Button';
 import { Text } from './Text';
@@ -13,6 +13,20 @@ export interface HeaderProps {
   /** Where Back leads when there is no history, or what it does instead. `false` shows no Back. */
   back?: Href | (() => void) | false;
   actions?: ReactNode;
+}
+
+/** Makes Android's Back button take the same step back inside a screen as the arrow does. */
+function AndroidBack({ onBack }: { onBack: () => void }): null {
+  const focused = useIsFocused();
+  useEffect(() => {
+    if (!focused) return;
+    const listening = BackHandler.addEventListener('hardwareBackPress', () => {
+      onBack();
+      return true;
+    });
+    return () => listening.remove();
+  }, [focused, onBack]);
+  return null;
 }
 
 export function Header({ title, plainTitle, back, actions }: HeaderProps): ReactElement {
@@ -40,6 +54,7 @@ export function Header({ title, plainTitle, back, actions }: HeaderProps): React
         {title}
       </Text>
       {actions}
+      {typeof back === 'function' && Platform.OS === 'android' && <AndroidBack onBack={back} />}
     </View>
   );
 }

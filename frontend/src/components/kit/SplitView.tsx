@@ -1,6 +1,5 @@
-import { useIsFocused } from 'expo-router';
-import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { BackHandler, Platform, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
 import { useWideScreen } from '../../hooks/common/useWideScreen';
 import { usePalette } from '../../theme/usePalette';
 
@@ -10,23 +9,12 @@ interface SplitViewProps {
   detail: ReactNode;
   /** Stands where the detail will be, on a wide screen. */
   placeholder: ReactNode;
-  /** Called by Android's Back button while a phone shows the detail. */
-  onClose: () => void;
 }
 
 /** A list beside its detail on a wide screen. A phone shows one at a time. */
-export function SplitView({ list, detail, placeholder, onClose }: SplitViewProps): ReactElement {
+export function SplitView({ list, detail, placeholder }: SplitViewProps): ReactElement {
   const palette = usePalette();
   const wide = useWideScreen();
-  const coversList = useIsFocused() && !wide && Boolean(detail);
-  useEffect(() => {
-    if (!coversList || Platform.OS !== 'android') return;
-    const listening = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-    return () => listening.remove();
-  }, [coversList, onClose]);
   return (
     <View className="flex-1 flex-row" style={{ backgroundColor: palette.page }}>
       {(wide || !detail) && (

@@ -1,5 +1,6 @@
 import type { ServiceItem } from '@chageun/domain/contracts/maintenance';
 import { router } from 'expo-router';
+import { findShops } from '../../utils/navigation';
 
 export function openServiceItem(vehicleId: string, { key }: ServiceItem): void {
   router.push({ pathname: '/cars/[id]/service/[key]', params: { id: vehicleId, key } });
@@ -13,8 +14,8 @@ export function logService(vehicleId: string, item?: ServiceItem): void {
 }
 
 export function findShopFor(vehicleId: string, items: readonly ServiceItem[]): void {
-  router.navigate({
-    pathname: '/shops',
-    params: { vehicleId, services: items.map(({ key }) => key).join(',') },
-  });
+  findShops(
+    vehicleId,
+    items.map(({ key }) => key),
+  );
 }

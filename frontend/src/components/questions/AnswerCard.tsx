@@ -1,12 +1,12 @@
 import type { QuestionMessage } from '@chageun/domain/contracts/questions';
 import { serviceItemName } from '@chageun/domain/rules/service-match';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useUser } from '../../hooks/common/useUser';
 import { useLocale } from '../../i18n';
 import { formatWonRange } from '../../utils/format';
+import { findShops } from '../../utils/navigation';
 import { Button, Card, Divider, Notice, Pill, Text } from '../kit';
 import { MessageBubble } from '../thread/MessageBubble';
 import { UrgencyPill } from './Pills';
@@ -23,7 +23,7 @@ export function AnswerCard({
   const forOwner = useUser().role === 'owner';
   const { authorName, urgency, cause, serviceItems, helpful } = answer;
   const needsShop = serviceItems.length > 0 || urgency === 'stop' || urgency === 'this_week';
-  const services = serviceItems.map(({ key }) => key).join();
+  const services = serviceItems.map(({ key }) => key);
   return (
     <MessageBubble
       message={answer}
@@ -39,7 +39,7 @@ export function AnswerCard({
         <Button
           icon="map-marker-outline"
           label={t('questions.thread.findShop')}
-          onPress={() => router.navigate({ pathname: '/shops', params: { vehicleId, services } })}
+          onPress={() => findShops(vehicleId, services)}
         />
       )}
       {!forOwner && helpful && (

@@ -1,11 +1,11 @@
 import type { Quote } from '@chageun/domain/contracts/quotes';
 import { countsAsHigh } from '@chageun/domain/rules/quote-flag';
 import type { UseQueryResult } from '@tanstack/react-query';
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { deleteQuote } from '../../data/quotes';
 import { confirm, toast } from '../../stores/feedback';
-import { goBack } from '../../utils/navigation';
+import { findShops, goBack } from '../../utils/navigation';
 import { useQuote } from './useQuotes';
 
 export const QUOTE_LIST = '/advice?tab=quotes';
@@ -32,7 +32,7 @@ export function useQuoteDetail(): QuoteDetail {
     query: useQuote(id),
     findShops: ({ vehicleId, lines }) => {
       const services = new Set(lines.filter(countsAsHigh).flatMap(({ standard }) => standard?.key ?? []));
-      router.navigate({ pathname: '/shops', params: { vehicleId, services: [...services].join(',') } });
+      findShops(vehicleId, services);
     },
     remove: () => void remove().catch(toast.failure),
   };
