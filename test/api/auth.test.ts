@@ -139,6 +139,16 @@ describe('sending', () => {
 describe('a session', () => {
   const statusOf = async (person: Person) => (await person.attempt(authRoutes.me)).status;
 
+  test("is its own person's when many arrive together", async () => {
+    const people = await Promise.all(Array.from({ length: 20 }, () => server.signIn()));
+    const unknown = new Person(server.url, 'unknown', people[0]!.user);
+    const answers = await Promise.all([unknown, ...people].map((person) => person.attempt(authRoutes.me)));
+    expect(answers.map(({ body }) => body.id ?? body.code)).toEqual([
+      'unauthenticated',
+      ...people.map(({ id }) => id),
+    ]);
+  });
+
   test('ends alone on sign-out, and with the rest on sign out everywhere', async () => {
     const [phone, tablet, laptop] = [
       await signIn('s@example.com'),

@@ -1,4 +1,5 @@
 import { createHash, randomBytes } from 'node:crypto';
+import { setImmediate } from 'node:timers/promises';
 import { Injectable } from '@nestjs/common';
 import { DataSource, LessThanOrEqual } from 'typeorm';
 import type { Account } from '../common/account.ts';
@@ -9,8 +10,13 @@ import { SessionEntity } from './session.entity.ts';
 const DAY_MS = 86_400_000;
 const LONGEST_UNUSED_MS = 180 * DAY_MS;
 
+type FoundSession = Account & { lastUsedAt: Date };
+
 @Injectable()
 export class SessionsService {
+  private readonly awaitedHashes: string[] = [];
+  private nextLookup: Promise<Map<string, FoundSession>> | undefined;
+
   constructor(
     private readonly database: DataSource,
     private readonly clock: Clock,
@@ -31,13 +37,9 @@ export class SessionsService {
   }
 
   async accountOf(token: string): Promise<Account | null> {
-    const [found] = await this.database.query<(Account & { lastUsedAt: Date })[]>(
-      `SELECT u.id, s.id AS "sessionId", u.role, u.display_name AS "displayName", u.locale,
-              u.shop_id AS "shopId", s.last_used_at AS "lastUsedAt"
-       FROM sessions s JOIN users u ON u.id = s.user_id
-       WHERE s.token_hash = $1`,
-      [hashOf(token)],
-    );
+    const tokenHash = hashOf(token);
+    this.awaitedHashes.push(tokenHash);
+    const found = (await (this.nextLookup ??= this.lookUpAwaited())).get(tokenHash);
     if (!found) return null;
     const { lastUsedAt, ...account } = found;
     const now = this.clock.now();
@@ -56,6 +58,20 @@ export class SessionsService {
 
   async endAllOf(userId: string): Promise<void> {
     await this.database.manager.delete(SessionEntity, { userId });
+  }
+
+  /** Requests that arrive together share one query. Nothing is cached, so a sign-out holds at once everywhere. */
+  private async lookUpAwaited(): Promise<Map<string, FoundSession>> {
+    await setImmediate();
+    this.nextLookup = undefined;
+    const rows = await this.database.query<(FoundSession & { tokenHash: string })[]>(
+      `SELECT u.id, s.id AS "sessionId", u.role, u.display_name AS "displayName", u.locale,
+              u.shop_id AS "shopId", s.last_used_at AS "lastUsedAt", s.token_hash AS "tokenHash"
+       FROM sessions s JOIN users u ON u.id = s.user_id
+       WHERE s.token_hash = ANY($1)`,
+      [this.awaitedHashes.splice(0)],
+    );
+    return new Map(rows.map(({ tokenHash, ...session }) => [tokenHash, session]));
   }
 
   private async endUnused(): Promise<void> {
