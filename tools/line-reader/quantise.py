@@ -37,7 +37,7 @@ def main() -> None:
         args.quantised,
         Calibration(args.data),
         quant_format=quantization.QuantFormat.QOperator,
-        op_types_to_quantize=["Conv", "Relu", "Add", "MatMul"],
+        op_types_to_quantize=["Conv", "Relu", "Add"],
         activation_type=quantization.QuantType.QUInt8,
         weight_type=quantization.QuantType.QInt8,
         per_channel=True,

@@ -6,7 +6,7 @@ import { clamp } from './statistics.ts';
 import type { Answer, Task } from './worker.ts';
 
 const WORKERS = clamp(Math.floor(availableParallelism() / 2), 1, 4);
-export const THREADS_PER_WORKER = clamp(availableParallelism(), 1, 4);
+const THREADS_PER_WORKER = clamp(availableParallelism(), 1, 4);
 const WAITING_PER_WORKER = 8;
 const TIME_LIMIT_MS = 45_000;
 

@@ -46,7 +46,7 @@ async function orRefusal<Reading>(pending: Promise<Reading | undefined>): Promis
   const reading = await pending.catch((cause: unknown) => {
     if (!(cause instanceof PoolBusyError || cause instanceof WorkerLostError)) throw cause;
     throw new ApiError('unavailable', 'Photos cannot be read just now; try again shortly', {
-      retryAfterSeconds: RETRY_AFTER_SECONDS,
+      retryAfterSeconds: cause instanceof PoolBusyError ? RETRY_AFTER_SECONDS : undefined,
       cause,
     });
   });

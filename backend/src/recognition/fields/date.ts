@@ -4,6 +4,7 @@ import { NOTICE } from '../vocabulary/notices.ts';
 import { datesIn, type PrintedDate } from './printed-dates.ts';
 import {
   cellsOf,
+  clarityOf,
   columnGap,
   type Finding,
   type Row,
@@ -38,7 +39,8 @@ export function readDate(rows: readonly Row[], today: string): Finding<string> |
   const lead = winner.score - (runnerUp?.score ?? -2);
   const chosen = logistic(Math.min(1.2 * (lead - 1), 2 * (winner.score - 1.2)));
   const misread = winner.group.reduce(
-    (chance, { span }) => chance * clamp(2.2 * (1 - weakestLetter(span)), 0.03, 0.6),
+    (chance, { span }) =>
+      chance * clamp(Math.max(2.2 * (1 - weakestLetter(span)), 5 * (1 - clarityOf(span))), 0.03, 0.6),
     1,
   );
   // A better-placed date in the future is a misreading of the one that matters.

@@ -16,6 +16,8 @@ interface Landmarks {
   details: number[];
   priced: Set<number>;
   firstPriced: number;
+  /** A message has no header and no list of goods, and may name the seller anywhere. */
+  isMessage: boolean;
   usualHeight: number;
 }
 
@@ -67,13 +69,15 @@ function landmarksOf(rows: readonly Row[], figures: readonly Figure[]): Landmark
   const isDetail = ({ text }: Row): boolean =>
     BUSINESS_NUMBER.test(text) || /사업자|대표/.test(squeeze(text)) || ADDRESS.test(text) || PHONE.test(text);
   const priced = figures.filter((figure) => figure.moneyLike).map((figure) => figure.span.row.index);
+  const details = rows
+    .filter((row) => isDetail(row) && !NOTICE.test(squeeze(row.text)))
+    .map((row) => row.index);
+  const goods = rows.find((row) => GOODS_HEADING.test(squeeze(row.text)));
   return {
-    details: rows.filter((row) => isDetail(row) && !NOTICE.test(squeeze(row.text))).map((row) => row.index),
+    details,
+    isMessage: details.length === 0 && !goods,
     priced: new Set(priced),
-    firstPriced: Math.min(
-      priced[0] ?? rows.length,
-      rows.find(({ text }) => GOODS_HEADING.test(squeeze(text)))?.index ?? rows.length,
-    ),
+    firstPriced: Math.min(priced[0] ?? rows.length, goods?.index ?? rows.length),
     usualHeight: median(rows.map((row) => heightOf(wholeRow(row)))) || 1,
   };
 }
@@ -120,7 +124,7 @@ function stockShare(span: Span, text: string): number {
 /** A name is printed at the top, large, or just above the seller's details. */
 function placeScore({ span, label }: NameCandidate, landmarks: Landmarks): number {
   if (label?.meaning === 'name') return 1.5;
-  const { details, priced, firstPriced, usualHeight } = landmarks;
+  const { details, priced, firstPriced, isMessage, usualHeight } = landmarks;
   const { index } = span.row;
   const opensDetails = (row: number): boolean => details.includes(row) && !details.includes(row - 1);
   const nearness = [
@@ -133,7 +137,7 @@ function placeScore({ span, label }: NameCandidate, landmarks: Landmarks): numbe
     Math.max(...nearness),
     index < firstPriced
       ? 1.5 * 0.85 ** index
-      : label || details.length === 0
+      : label || isMessage
         ? 0
         : Math.max(...nearness) > 0
           ? -0.5

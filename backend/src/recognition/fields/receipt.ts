@@ -5,6 +5,7 @@ import {
   type ReceiptField,
   receiptFieldSchema,
   type ReceiptReading,
+  SURE_CONFIDENCE,
 } from '@chageun/domain/contracts/recognition';
 import { mean } from '../statistics.ts';
 import { readAmount } from './amount.ts';
@@ -49,7 +50,8 @@ export function readReceipt(rows: readonly Row[], today: string): Receipt {
   const unit = UNIT_OF[category.value];
   const quantity = unit && paid !== 'void' ? metered[unit] : undefined;
   const isHopeless =
-    [amountKrw, date].every((found) => (found?.confidence ?? 0) < 0.4) && whyUnread(rows) === 'blurred';
+    [amountKrw, date].every((found) => (found?.confidence ?? 0) < SURE_CONFIDENCE) &&
+    whyUnread(rows) === 'blurred';
   return {
     outcome: paid === 'void' ? 'notSpending' : isHopeless ? 'blurred' : 'read',
     findings: {

@@ -42,8 +42,13 @@ export class WorkerProcess<Task extends object, Result> {
   private start(): ChildProcess {
     const child = fork(this.script, this.args, {
       serialization: 'advanced',
-      // glibc's per-thread arenas fragment under sharp and keep the memory.
-      env: { ...process.env, ORT_DISABLE_TELEMETRY: '1', MALLOC_ARENA_MAX: '2' },
+      // Left to itself, glibc keeps the memory of every large image that it has freed.
+      env: {
+        ...process.env,
+        ORT_DISABLE_TELEMETRY: '1',
+        MALLOC_ARENA_MAX: '2',
+        MALLOC_MMAP_THRESHOLD_: String(2 ** 20),
+      },
     });
     const forget = (): void => {
       if (this.child === child) this.child = undefined;

@@ -17,8 +17,8 @@ const CHANNELS = [
   { mean: 0.456, deviation: 0.224 },
   { mean: 0.406, deviation: 0.225 },
 ];
-const GLANCE_PIXELS = 544 ** 2;
-const CLOSE_LOOK_PIXELS = { fewest: 720 ** 2, most: 1050 ** 2 };
+const GLANCE_PIXELS = 512 ** 2;
+const CLOSE_LOOK_PIXELS = { fewest: 720 ** 2, most: 950 ** 2 };
 const LONGEST_SIDE = 4096;
 /** Heights of a line's box, in the detector's pixels. */
 const SMALLEST_CLEAR_LINE = 20;

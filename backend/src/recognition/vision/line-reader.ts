@@ -26,11 +26,12 @@ export interface Crop {
 }
 
 const MODELS = new URL('../../../models/', import.meta.url);
+const WEIGHTS = { quick: 'line-reader-8bit.onnx', exact: 'line-reader.onnx' };
 const HEIGHT = 40;
 const FRAME_WIDTH = 4;
 const WIDEST_CROP = 1600;
 const GAP = 16;
-const STRIP_WIDTH = 2048;
+const STRIP_WIDTH = 1024;
 const BLANK = 0;
 
 /** Reads boxes of Korean and ASCII text with our own model. */
@@ -40,8 +41,8 @@ export class LineReader {
     private readonly alphabet: readonly string[],
   ) {}
 
-  static async open(threads: number): Promise<LineReader> {
-    const session = await openModel(fileURLToPath(new URL('line-reader.onnx', MODELS)), threads);
+  static async open(weights: keyof typeof WEIGHTS, threads: number): Promise<LineReader> {
+    const session = await openModel(fileURLToPath(new URL(WEIGHTS[weights], MODELS)), threads);
     const alphabet = await readFile(new URL('alphabet.txt', MODELS), 'utf8');
     return new LineReader(session, alphabet.split(/\r?\n/));
   }

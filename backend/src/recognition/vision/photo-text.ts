@@ -26,14 +26,16 @@ const FRAMINGS = [
 export class PhotoTextReader {
   private constructor(
     private readonly finder: LineFinder,
-    private readonly reader: LineReader,
+    private readonly quickReader: LineReader,
+    private readonly exactReader: LineReader,
     private readonly numbers: NumberReader,
   ) {}
 
   static async open(threads: number): Promise<PhotoTextReader> {
     return new PhotoTextReader(
       await LineFinder.open(threads),
-      await LineReader.open(threads),
+      await LineReader.open('quick', threads),
+      await LineReader.open('exact', threads),
       await NumberReader.open(threads),
     );
   }
@@ -42,9 +44,9 @@ export class PhotoTextReader {
     const { boxes, axis } = await this.finder.find(image);
     const turned = await this.isUpsideDown(image, boxes);
     const upright = turned ? boxes.map(upsideDown) : boxes;
-    const phrases = await this.reader.read(image, upright.map(asItIs));
+    const phrases = await this.quickReader.read(image, upright.map(asItIs));
 
-    const widened = await this.reader.read(
+    const widened = await this.quickReader.read(
       image,
       phrases.filter(isCramped).map(({ box }) => ({ box, stretch: 1.5 })),
     );
@@ -66,13 +68,13 @@ export class PhotoTextReader {
   private async vote(image: GreyImage, phrase: Phrase): Promise<Phrase> {
     const crops = reframe(phrase.box);
     // A dropped letter leaves no trace in the confidence, so even a sure reading is tried once more.
-    const second = await this.reader.read(image, crops.slice(0, 1));
+    const second = await this.exactReader.read(image, crops.slice(0, 1));
     const isSure = phrase.letters.every(
       ({ character, confidence }) => confidence >= BEYOND_DOUBT || !/[\p{L}\d]/u.test(character),
     );
     const inked = ({ letters }: Phrase): string => spell(letters).replaceAll(' ', '');
     if (isSure && second.every((reading) => inked(reading) === inked(phrase))) return phrase;
-    return consensus(phrase, [...second, ...(await this.reader.read(image, crops.slice(1)))]);
+    return consensus(phrase, [...second, ...(await this.exactReader.read(image, crops.slice(1)))]);
   }
 
   /** The model is trained to read nothing in upside-down text. */
@@ -82,7 +84,9 @@ export class PhotoTextReader {
       .filter((_, index) => index % Math.ceil(long.length / 5) === 0)
       .map((box) => ({ ...box, width: Math.min(box.width, 4 * box.height), bend: [bendAt(box, 0.5)] }));
     const legibility = async (tried: Box[]): Promise<number> => {
-      const letters = (await this.reader.read(image, tried.map(asItIs))).flatMap((phrase) => phrase.letters);
+      const letters = (await this.quickReader.read(image, tried.map(asItIs))).flatMap(
+        (phrase) => phrase.letters,
+      );
       // Noughts, ones, sixes, eights and nines are digits either way up.
       const telling = letters.filter(({ character }) => /[가-힣2-57A-Z]/.test(character));
       return sum(telling.map(({ confidence }) => confidence ** 3));

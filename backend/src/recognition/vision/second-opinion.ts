@@ -64,7 +64,9 @@ function settle(ours: Letter[], theirs: Letter[]): Letter[] {
   const theirsWins =
     theirDigits.length >= ourDigits.length - 1 &&
     trust(theirs, theirDigits) > Math.max(1.3, trust(ours, ours) + 0.1);
-  const ceiling = 1 - 0.25 * weakest(theirsWins ? ourDigits : theirDigits);
+  const ceiling = theirsWins
+    ? Math.min(weakest(theirDigits), 1 - 0.25 * weakest(ourDigits))
+    : 1 - 0.25 * weakest(theirDigits);
   // A reading with a digit too many or too few is usually a badly cut box, and casts no doubt.
   const castsDoubt = theirsWins || theirDigits.length === ourDigits.length;
   return (theirsWins ? theirs : ours).map((letter) => ({
