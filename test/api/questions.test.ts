@@ -250,12 +250,8 @@ test("a deleted question leaves no notification behind, the engineer's included"
   await reply(answerer, question);
   await reply(owner, question);
   const counts = () =>
-    Promise.all(
-      [owner, answerer].map(
-        async (person) => (await person.call(notificationRoutes.list, { query: {} })).items.length,
-      ),
-    );
+    Promise.all([owner, answerer].map(async (person) => (await notificationsOf(person)).length));
   expect(await counts()).toEqual([1, 1]);
-  await owner.call(questionRoutes.remove, { params: { id: question.id } });
+  await owner.call(routes.remove, { params: { id: question.id } });
   expect(await counts()).toEqual([0, 0]);
 });
