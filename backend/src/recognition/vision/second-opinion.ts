@@ -3,6 +3,8 @@ import { bendAt, type Box, pointIn } from './geometry.ts';
 import { type Letter, type Phrase, spell } from './line-reader.ts';
 
 const SURE = 0.8;
+/** The edge of a unit or a bracket can fall inside a number's box, where it looks like a 1. */
+const STARTS_WITH_STEM = /^ ?[A-Za-zℓ([]/;
 const LONG_CODE = /\d{15}/;
 const WELL_FORMED = /^-?(?:\d{1,3}(?:[,.] ?\d{3})+$|(?:20)?\d\d[-./,]\d\d[-./,]\d\d)/;
 const FEWEST_DIGITS = 3;
@@ -31,6 +33,10 @@ export async function checkNumbers(
       ...letter,
       position: from + letter.position * (to - from),
     }));
+    const tookStemForOne =
+      STARTS_WITH_STEM.test(spell(letters.slice(index + run.length))) &&
+      spell(digitsIn(theirs)) === `${spell(digitsIn(ours))}1`;
+    if (tookStemForOne) theirs.pop();
     checked.splice(index, run.length, ...settle(ours, theirs));
   }
   return { box, letters: checked };
