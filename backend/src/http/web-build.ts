@@ -28,7 +28,8 @@ export async function serveWebBuild(fastify: FastifyInstance, directory: string)
   await fastify.register(fastifyStatic, {
     root: directory,
     wildcard: false,
-    globIgnore: ['**/*.map'],
+    preCompressed: true,
+    globIgnore: ['**/*.{map,br}'],
     cacheControl: false,
     setHeaders: (response, path) => {
       response.setHeader(
@@ -38,7 +39,7 @@ export async function serveWebBuild(fastify: FastifyInstance, directory: string)
     },
   });
   fastify.addHook('onRequest', (request, reply, next) => {
-    reply.header('Vary', 'Accept, Origin');
+    reply.header('Vary', 'Accept, Origin, Accept-Encoding');
     if (opensScreen(request)) {
       reply.helmet();
       void reply.sendFile('index.html');
