@@ -37,7 +37,7 @@ export function StatRow({ stats }: { stats: readonly Stat[] }): ReactElement {
             {...(onPress && { onPress })}
             style={{
               flexGrow: 1,
-              flexBasis: muted ? 0 : 'auto',
+              flexBasis: muted ? '28%' : 'auto',
               minWidth: '26%',
               gap: 2,
               minHeight: TOUCH_TARGET,
