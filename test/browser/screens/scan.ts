@@ -39,7 +39,7 @@ test('scan', async ({ server, open }) => {
     ['fuel.jpg', 'charging.png'].map((name) => readFile(`dev/receipts/samples/${name}`)),
   );
   await givePhotos(page, '앨범에서 고르기', ...samples, sideways, blurred);
-  await captureOn('영수증 1/4', 'scan-review');
+  await captureOn('인식이 확실하지 않아요', 'scan-review');
   await discard();
   await captureOn('충전 영수증인데', 'scan-which-car');
   await press(page, '닫기');
