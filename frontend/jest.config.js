@@ -5,7 +5,10 @@ const COMPILED =
   '(@?react-native|@?expo|jest-expo|@sentry|@shopify|nativewind|standard-navigation|color|es-hangul|@material)';
 
 function project(platform) {
-  const { watchPlugins: _watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
+  // We keep no snapshots. On an empty cache, loading two projects' resolvers at once crashes Babel.
+  const { watchPlugins: _watchPlugins, snapshotResolver: _snapshotResolver, ...preset } = require(
+    `jest-expo/${platform}/jest-preset`,
+  );
   const [babel, options] = preset.transform['\\.[jt]sx?$'];
   return {
     ...preset,
