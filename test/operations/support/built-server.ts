@@ -24,9 +24,11 @@ export function launch(environment: Record<string, string>) {
     },
     listening: () =>
       new Promise<string>((resolve, reject) => {
-        child.stdout.on('data', () => {
+        child.stdout.on('data', function lookForAddress() {
           const url = /Listening on (http:[^"]+)"/.exec(output)?.[1];
-          if (url) resolve(url);
+          if (!url) return;
+          child.stdout.off('data', lookForAddress);
+          resolve(url);
         });
         void exitCode.then(() => reject(new Error(output)));
       }),
