@@ -1,5 +1,6 @@
 import { createHash, randomBytes } from 'node:crypto';
 import { setImmediate } from 'node:timers/promises';
+import { DAY_MS } from '@chageun/domain/rules/seoul-time';
 import { Injectable } from '@nestjs/common';
 import { DataSource, LessThanOrEqual } from 'typeorm';
 import type { Account } from '../common/account.ts';
@@ -7,7 +8,6 @@ import { Clock } from '../common/clock.ts';
 import { Jobs } from '../jobs/jobs.service.ts';
 import { SessionEntity } from './session.entity.ts';
 
-const DAY_MS = 86_400_000;
 const LONGEST_UNUSED_MS = 180 * DAY_MS;
 
 type FoundSession = Account & { lastUsedAt: Date };
